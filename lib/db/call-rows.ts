@@ -1,0 +1,53 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { Call } from '@/lib/calls/call';
+import { createCallSearchKey } from '@/lib/calls/call-search';
+import { buildInserts, buildUpserts, matchAnyValue } from '@/lib/db/bulk-sql';
+import type { Orm, Statement } from '@/lib/db/database';
+import { callsTable } from '@/lib/db/schema/calls';
+import { callTagsTable, tagsTable } from '@/lib/db/schema/tags';
+import { selectTags } from '@/lib/db/tag-rows';
+import type { Tag } from '@/lib/tags/tag';
+
+const { searchKey, ...storedCallColumns } = getTableColumns(callsTable);
+
+/** A selection from `calls`. `attachTags` turns its rows into calls. */
+export const CALL_COLUMNS = {
+  ...storedCallColumns,
+  tagIds: sql`(select json_group_array(tag_id) from call_tags where call_id = calls.id)`.mapWith(
+    (json: string): string[] => JSON.parse(json),
+  ),
+};
+
+/** Replaces each row's `tagIds` with its tags, in the order of `selectTags`. */
+export async function attachTags<Row extends { tagIds: string[] }>(
+  orm: Orm,
+  rows: Row[],
+): Promise<(Omit<Row, 'tagIds'> & { tags: Tag[] })[]> {
+  const usedTagIds = [...new Set(rows.flatMap((row) => row.tagIds))];
+  const tags =
+    usedTagIds.length > 0 ? await selectTags(orm, matchAnyValue(tagsTable.id, usedTagIds)) : [];
+  const indexedTags = new Map(tags.map((tag, index) => [tag.id, { tag, index }]));
+
+  return rows.map(({ tagIds, ...row }) => ({
+    ...row,
+    tags: tagIds
+      .flatMap((tagId) => indexedTags.get(tagId) ?? [])
+      .sort((first, second) => first.index - second.index)
+      .map(({ tag }) => tag),
+  }));
+}
+
+/** Returns the statements that insert or overwrite `calls` and their tag links. */
+export function buildCallUpserts(orm: Orm, calls: Call[]): Statement[] {
+  if (calls.length === 0) return [];
+  const callIds = calls.map((call) => call.id);
+  const callRows = calls.map((call) => ({ ...call, searchKey: createCallSearchKey(call) }));
+  const linkRows = calls.flatMap((call) =>
+    call.tags.map((tag) => ({ callId: call.id, tagId: tag.id, tagKind: tag.kind })),
+  );
+  return [
+    ...buildUpserts(orm, callsTable, callRows, callsTable.id),
+    orm.delete(callTagsTable).where(matchAnyValue(callTagsTable.callId, callIds)),
+    ...buildInserts(orm, callTagsTable, linkRows),
+  ];
+}

@@ -1,0 +1,6 @@
+export interface ExcludedContact {
+  id: string;
+  phoneNumberE164: string;
+  /** The contact's name; empty for a typed number without one. */
+  label: string;
+}
