@@ -1,0 +1,46 @@
+import type { FakePhone } from '@/dev/fakes/fake-phone';
+import { isGranted } from '@/dev/fakes/phone-state';
+import type { PhoneEvent } from '@/lib/services';
+import { SECOND_MS } from '@/lib/time/local-time';
+
+export interface SimulatedCall {
+  number: string;
+  /** The talk time. */
+  durationSec: number;
+  direction?: 'incoming' | 'outgoing';
+  isAnswered?: boolean;
+  /** When the ringing starts; now by default. */
+  at?: number;
+}
+
+const RINGING_DURATION_MS = 5 * SECOND_MS;
+const CALL_LOG_DELAY_MS = 400;
+const ENTRY_TYPES = { incoming: 1, outgoing: 2, missed: 3 };
+
+/** Plays one call as Android reports it, and leaves the clock after the sync that follows it. */
+export async function placeCall(phone: FakePhone, call: SimulatedCall): Promise<void> {
+  const { store, services } = phone;
+  const { number, direction = 'incoming', isAnswered = true, at = store.getState().timeMs } = call;
+  const durationSec = isAnswered ? call.durationSec : 0;
+  const answeredAt = at + RINGING_DURATION_MS;
+  const endedAt = answeredAt + durationSec * SECOND_MS;
+
+  // With READ_CALL_LOG, each broadcast arrives a second time, with the number.
+  function sendBroadcasts(state: PhoneEvent['state'], timeMs: number): void {
+    store.setState({ timeMs });
+    services.phoneEvents.receiveBroadcast({ state });
+    if (isGranted(store, 'callLog')) services.phoneEvents.receiveBroadcast({ state, number });
+  }
+
+  const type = ENTRY_TYPES[direction === 'incoming' && !isAnswered ? 'missed' : direction];
+  const entry = { type, at, durationSec, number, visibleAt: endedAt + CALL_LOG_DELAY_MS };
+  store.setState(({ callLogEntries }) => ({ callLogEntries: [...callLogEntries, entry] }));
+
+  sendBroadcasts(direction === 'incoming' ? 'ringing' : 'offhook', at);
+  if (direction === 'incoming' && isAnswered) sendBroadcasts('offhook', answeredAt);
+  sendBroadcasts('idle', endedAt);
+
+  if (isGranted(store, 'phoneState')) await phone.runSyncTask();
+  // No call starts at the instant that the previous one ends.
+  await services.clock.waitForDuration(SECOND_MS);
+}
