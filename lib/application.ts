@@ -1,5 +1,5 @@
 import { createNotificationSync } from '@/lib/notifications/notification-sync';
-import { applyPromptAction } from '@/lib/notifications/prompt-action';
+import { applyPromptAction } from '@/lib/notifications/apply-prompt-action';
 import type { Runtime } from '@/lib/runtime';
 import type { PromptActionResponse, Services } from '@/lib/services';
 import { createTaskQueue } from '@/lib/task-queue';

@@ -76,8 +76,9 @@ export interface Notifications {
   scheduleReminder(reminder: Reminder): Promise<void>;
   /** Cancels the daily reminder, and dismisses it if it is showing. */
   cancelReminder(): Promise<void>;
-  /** Returns the notification tap that launched the app, once. */
-  takeLaunchResponse(): NotificationResponse | null;
+  /** Returns the last tap on a notification's body, such as one that launched the app, once. */
+  takeLastTap(): NotificationResponse | null;
+  /** By the time `listener` hears of a tap, `takeLastTap` returns it. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
 }
 

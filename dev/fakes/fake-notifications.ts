@@ -5,7 +5,6 @@ import type { Clock, NotificationResponse, Notifications, Prompt, Reminder } fro
 import { addLocalDays, getTimeMsInZone, getToday } from '@/lib/time/local-time';
 
 export interface FakeNotifications extends Notifications {
-  /** Calls the listeners. A tap that has none becomes the launch response. */
   emitResponse(response: NotificationResponse): void;
 }
 
@@ -46,16 +45,16 @@ export function createFakeNotifications(store: PhoneStore, clock: Clock): FakeNo
     dismissPrompt: async (callId) => store.setState({ visiblePrompts: listOtherPrompts(callId) }),
     scheduleReminder: async (reminder) => scheduleNextOccurrence(reminder),
     cancelReminder: async () => store.setState({ scheduledReminder: null, visibleReminder: null }),
-    takeLaunchResponse() {
-      const { launchResponse } = store.getState();
-      store.setState({ launchResponse: null });
-      return launchResponse;
+    takeLastTap() {
+      const { lastTap } = store.getState();
+      store.setState({ lastTap: null });
+      return lastTap;
     },
     subscribeToResponses: listeners.addListener,
 
     emitResponse(response) {
-      if (listeners.getListeners().length === 0 && response.type !== 'prompt_action') {
-        store.setState({ launchResponse: response });
+      if (response.type !== 'prompt_action') {
+        store.setState({ lastTap: response });
       }
       for (const listener of listeners.getListeners()) listener(response);
     },

@@ -42,7 +42,7 @@ export interface PhoneState {
   visiblePrompts: Prompt[];
   visibleReminder: Reminder | null;
   scheduledReminder: { reminder: Reminder; dueAt: number } | null;
-  launchResponse: NotificationResponse | null;
+  lastTap: NotificationResponse | null;
 
   appState: 'foreground' | 'background' | 'stopped';
   appearance: Appearance;
@@ -60,13 +60,6 @@ export interface PhoneState {
 }
 
 export type PhoneStore = StoreApi<PhoneState>;
-
-export const PERMISSION_NAMES: PermissionName[] = [
-  'phoneState',
-  'callLog',
-  'notifications',
-  'contacts',
-];
 
 export function createPermissionStatuses(status: PermissionStatus): PermissionStatuses {
   return { phoneState: status, callLog: status, notifications: status, contacts: status };
@@ -98,7 +91,7 @@ export function createPhoneStore(overrides: Partial<PhoneState> = {}): PhoneStor
     visiblePrompts: [],
     visibleReminder: null,
     scheduledReminder: null,
-    launchResponse: null,
+    lastTap: null,
     appState: 'stopped',
     appearance: 'system',
     isScreenCaptureBlocked: false,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { TagRepository } from '@/lib/db/tag-repository';
 import { UserFacingError } from '@/lib/errors';
 import { MAX_TAG_NAME_LENGTH } from '@/lib/tags/tag';
+import { formatDuplicateNameMessage } from '@/lib/tags/tag-labels';
 import { collapseWhitespace } from '@/lib/text';
 import { parseInput } from '@/lib/validation';
 
@@ -25,7 +26,7 @@ export async function validateTagName(
   if (existingTag && existingTag.id !== tagId) {
     throw new UserFacingError(
       `name must be unique, but tag ${existingTag.id} has the same name key`,
-      `You already have a ${existingTag.kind} named “${existingTag.name}”`,
+      formatDuplicateNameMessage(existingTag),
     );
   }
   return name;

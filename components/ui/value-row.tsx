@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { FieldError } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  onPress(): void;
+  icon?: IconName;
+  error?: string;
+}
+
+/** A labelled value that opens its editor. */
+export function ValueRow({ label, value, onPress, icon, error }: ValueRowProps): ReactNode {
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={`${label}, ${value}`}
+        onPress={() => onPress()}
+        className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
+      >
+        {icon && <Icon name={icon} size={18} color="muted" />}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text color="muted">{label}</Text>
+          <Text
+            variant="value"
+            color={error === undefined ? 'foreground' : 'error'}
+            numberOfLines={1}
+          >
+            {value}
+          </Text>
+        </View>
+        <Icon name="chevron-right" color="muted" />
+      </Pressable>
+      <FieldError message={error} className="justify-end pb-2.5" />
+    </View>
+  );
+}

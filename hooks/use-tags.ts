@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useAction } from '@/hooks/use-action';
+import type { Action } from '@/hooks/use-action';
+import { useRuntimeQuery } from '@/hooks/use-runtime-query';
+import { createTag } from '@/lib/tags/create-tag';
+import type { NewTag } from '@/lib/tags/create-tag';
+import type { Tag, TagUsage } from '@/lib/tags/tag';
+
+/** Every tag with its counts, ordered by name. */
+export function useTagUsages(): UseQueryResult<TagUsage[]> {
+  return useRuntimeQuery(['tagUsages'], ({ repositories }) => repositories.tags.listTagUsages());
+}
+
+export function useCreateTag(): Action<NewTag, Tag> {
+  return useAction(createTag);
+}
