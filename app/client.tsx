@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/ui/screen';
+import { StackHeader } from '@/components/ui/screen-header';
+
+export function ClientScreen(): ReactNode {
+  return <Screen header={<StackHeader title="Client" />}>{null}</Screen>;
+}

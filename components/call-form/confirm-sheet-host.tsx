@@ -1,0 +1,3 @@
+export function ConfirmSheetHost(): null {
+  return null;
+}
