@@ -1,0 +1,14 @@
+/* A phone draws no focus ring around an input and no scrollbar gutter. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* Expo's refresh indicator would cover the first tab. */
+.__expo_fast_refresh {
+  display: none !important;
+}
