@@ -1,5 +1,22 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { LockScreen } from '@/components/lock/lock-screen';
+import { useAppLock } from '@/hooks/use-app-lock';
 
+/** Covers `children` without unmounting them, so that open sheets and typed text survive. */
 export function AppLock({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const lock = useAppLock();
+  return (
+    <>
+      <View
+        aria-hidden={lock.isCovered}
+        collapsable={false}
+        pointerEvents={lock.isCovered ? 'none' : 'auto'}
+        className="flex-1"
+      >
+        {lock.hasBeenUnlocked && children}
+      </View>
+      {lock.isCovered && <LockScreen {...lock} />}
+    </>
+  );
 }

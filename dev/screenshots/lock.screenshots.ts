@@ -1,0 +1,6 @@
+import { defineScreenshot } from '@/dev/screenshots/define-screenshot';
+
+defineScreenshot('lock-screen', {
+  settings: { lockEnabled: true },
+  phoneState: { shouldAuthenticationSucceed: false },
+});
