@@ -1,0 +1,35 @@
+import { calculateTotals } from '@/lib/billing/billing';
+import type { BillingTotals } from '@/lib/billing/billing';
+import { createExportFilter, MAX_CALL_COUNTS } from '@/lib/export/export-options';
+import type { ExportFormat, ExportOptions } from '@/lib/export/export-options';
+import type { Runtime } from '@/lib/runtime';
+
+export interface ExportPreview {
+  format: ExportFormat;
+  /** Null when more calls match than the limit of `format`. */
+  totals: BillingTotals | null;
+}
+
+/** Counts without loading rows. Returns null when the count is over the format's limit. */
+export async function countExportCalls(
+  { repositories }: Runtime,
+  options: ExportOptions,
+): Promise<number | null> {
+  const maxCallCount = MAX_CALL_COUNTS[options.format];
+  const filter = createExportFilter(options);
+  const callCount = await repositories.callLists.countCalls(filter, maxCallCount + 1);
+  return callCount > maxCallCount ? null : callCount;
+}
+
+export async function previewExport(
+  runtime: Runtime,
+  options: ExportOptions,
+): Promise<ExportPreview> {
+  const { format } = options;
+  if ((await countExportCalls(runtime, options)) === null) return { format, totals: null };
+
+  const { callLists, settings } = runtime.repositories;
+  const { roundingMinutes } = await settings.getSettings();
+  const rows = await callLists.listBillingRows(createExportFilter(options));
+  return { format, totals: calculateTotals(rows, roundingMinutes) };
+}
