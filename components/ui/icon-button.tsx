@@ -8,6 +8,7 @@ import type { ColorToken } from '@/constants/theme';
 const VARIANTS = {
   plain: { className: '', color: 'foreground' },
   muted: { className: '', color: 'muted' },
+  onDark: { className: '', color: 'on-dark' },
   outline: { className: 'border border-border bg-surface', color: 'foreground' },
   primary: { className: 'bg-primary', color: 'on-primary' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
