@@ -1,11 +1,118 @@
+import { and, between, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
+import { mapInChunks } from '@/lib/backup/progress';
+import type { ProgressListener } from '@/lib/backup/progress';
+import type { Call } from '@/lib/calls/call';
+import { buildInserts, buildUpserts, matchAnyValue } from '@/lib/db/bulk-sql';
+import { buildCallUpserts } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
-import { selectTags } from '@/lib/db/tag-rows';
-import type { Tag } from '@/lib/tags/tag';
+import { callsTable } from '@/lib/db/schema/calls';
+import { excludedContactsTable, settingsTable, workHoursTable } from '@/lib/db/schema/settings';
+import { clientNumbersTable, tagsTable } from '@/lib/db/schema/tags';
+import { callImportsTable } from '@/lib/db/schema/tracking';
+import { buildClientNumberUpserts, buildTagUpserts, selectTags } from '@/lib/db/tag-rows';
+import type { ExcludedContact } from '@/lib/settings/excluded-contact';
+import type { Settings } from '@/lib/settings/settings';
+import type { WorkHours } from '@/lib/settings/work-hours';
+import type { ClientNumber, Tag } from '@/lib/tags/tag';
+import { addLocalDays } from '@/lib/time/local-time';
+
+type CallImportRow = typeof callImportsTable.$inferSelect;
+
+/** The rows that a restore inserts or overwrites. */
+export interface RestoreChanges {
+  settings: Partial<Settings>;
+  workHours: WorkHours[];
+  tags: Tag[];
+  clientNumbers: ClientNumber[];
+  excludedContacts: ExcludedContact[];
+  calls: Call[];
+  callImports: CallImportRow[];
+}
 
 export interface BackupRepository {
   listTags(): Promise<Tag[]>;
+  listClientNumbers(): Promise<ClientNumber[]>;
+  /** Returns one page, ordered by `sourceKey`. */
+  listCallImports(afterSourceKey: string, limit: number): Promise<CallImportRow[]>;
+  /** Omits keys that are not stored. */
+  listCallImportsByKey(sourceKeys: string[]): Promise<CallImportRow[]>;
+  /** Returns the ids of the stored calls that have the number of `call` and share time with it. */
+  listOverlappingCallIds(call: Call): Promise<string[]>;
+  /** Returns the `createdAt` of the call that was stored first, or null if there is none. */
+  findFirstCallStoredAt(): Promise<number | null>;
+  /** One transaction. `onProgress` covers building its statements, which precedes it. */
+  applyRestore(changes: RestoreChanges, onProgress: ProgressListener): Promise<void>;
 }
 
-export function createBackupRepository({ orm }: Database): BackupRepository {
-  return { listTags: () => selectTags(orm) };
+export function createBackupRepository({ orm, executeBatch }: Database): BackupRepository {
+  return {
+    listTags: () => selectTags(orm),
+
+    listClientNumbers: async () =>
+      orm
+        .select(getTableColumns(clientNumbersTable))
+        .from(clientNumbersTable)
+        .innerJoin(tagsTable, eq(tagsTable.id, clientNumbersTable.tagId))
+        .where(eq(tagsTable.kind, 'client'))
+        .orderBy(clientNumbersTable.phoneNumberE164),
+
+    listCallImports: async (afterSourceKey, limit) =>
+      orm
+        .select()
+        .from(callImportsTable)
+        .where(gt(callImportsTable.sourceKey, afterSourceKey))
+        .orderBy(callImportsTable.sourceKey)
+        .limit(limit),
+
+    listCallImportsByKey: async (sourceKeys) =>
+      orm
+        .select()
+        .from(callImportsTable)
+        .where(matchAnyValue(callImportsTable.sourceKey, sourceKeys)),
+
+    async listOverlappingCallIds({ localDate, startedAt, endedAt, phoneNumberE164 }) {
+      const rows = await orm
+        .select({ id: callsTable.id })
+        .from(callsTable)
+        .where(
+          and(
+            // The date range is redundant, and lets SQLite use the index calls_by_date.
+            between(callsTable.localDate, addLocalDays(localDate, -1), addLocalDays(localDate, 1)),
+            lt(callsTable.startedAt, endedAt),
+            gt(callsTable.endedAt, startedAt),
+            sql`${callsTable.phoneNumberE164} is ${phoneNumberE164}`,
+          ),
+        );
+      return rows.map((row) => row.id);
+    },
+
+    async findFirstCallStoredAt() {
+      const [firstCall] = await orm
+        .select({ createdAt: callsTable.createdAt })
+        .from(callsTable)
+        .orderBy(sql`rowid`)
+        .limit(1);
+      return firstCall?.createdAt ?? null;
+    },
+
+    async applyRestore(changes, onProgress) {
+      const callStatements = await mapInChunks(
+        changes.calls,
+        (calls) => buildCallUpserts(orm, calls),
+        onProgress,
+      );
+      const importStatements = await mapInChunks(changes.callImports, (callImports) =>
+        buildInserts(orm, callImportsTable, callImports),
+      );
+      await executeBatch([
+        orm.update(settingsTable).set(changes.settings),
+        ...buildUpserts(orm, workHoursTable, changes.workHours, workHoursTable.weekday),
+        ...buildTagUpserts(orm, changes.tags),
+        ...buildClientNumberUpserts(orm, changes.clientNumbers),
+        ...buildInserts(orm, excludedContactsTable, changes.excludedContacts),
+        ...callStatements,
+        ...importStatements,
+      ]);
+    },
+  };
 }
