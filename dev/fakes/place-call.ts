@@ -2,6 +2,7 @@ import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { isGranted } from '@/dev/fakes/phone-state';
 import type { PhoneEvent } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time/local-time';
+import { ENTRY_TYPES } from '@/lib/tracking/call-log-entry';
 
 export interface SimulatedCall {
   number: string;
@@ -15,7 +16,6 @@ export interface SimulatedCall {
 
 const RINGING_DURATION_MS = 5 * SECOND_MS;
 const CALL_LOG_DELAY_MS = 400;
-const ENTRY_TYPES = { incoming: 1, outgoing: 2, missed: 3 };
 
 /** Plays one call as Android reports it, and leaves the clock after the sync that follows it. */
 export async function placeCall(phone: FakePhone, call: SimulatedCall): Promise<void> {

@@ -54,6 +54,7 @@ CREATE INDEX `calls_by_date` ON `calls` (`local_date`,`started_at`,`id`);--> sta
 CREATE INDEX `calls_by_status` ON `calls` (`status`,`local_date`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `calls_by_completion` ON `calls` (`status`,`completed`,`local_date`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `calls_by_prompt` ON `calls` (`is_prompt_pending`,`started_at`);--> statement-breakpoint
+CREATE INDEX `calls_by_source` ON `calls` (`source`,`ended_at`);--> statement-breakpoint
 CREATE TABLE `excluded_contacts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`phone_number_e164` text NOT NULL,
@@ -136,14 +137,20 @@ CREATE UNIQUE INDEX `tags_by_id_and_kind` ON `tags` (`id`,`kind`);--> statement-
 CREATE TABLE `call_imports` (
 	`source_key` text PRIMARY KEY NOT NULL,
 	`call_id` text,
-	FOREIGN KEY (`call_id`) REFERENCES `calls`(`id`) ON UPDATE no action ON DELETE set null
+	`first_event_at` integer,
+	`earliest_entry_at` integer,
+	`latest_entry_at` integer,
+	FOREIGN KEY (`call_id`) REFERENCES `calls`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "entry_window_is_complete" CHECK((first_event_at IS NULL) + (earliest_entry_at IS NULL) + (latest_entry_at IS NULL) IN (0, 3))
 );
 --> statement-breakpoint
 CREATE INDEX `call_imports_by_call` ON `call_imports` (`call_id`);--> statement-breakpoint
+CREATE INDEX `call_imports_by_first_event` ON `call_imports` (`first_event_at`);--> statement-breakpoint
 CREATE TABLE `tracking_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`tracking_started_at` integer,
 	`journal_cursor` integer DEFAULT 0 NOT NULL,
+	`last_idle_at` integer,
 	`call_log_read_at` integer,
 	CONSTRAINT "single_row" CHECK(id = 1)
 );

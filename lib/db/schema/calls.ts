@@ -51,6 +51,7 @@ export const callsTable = sqliteTable(
       table.id,
     ),
     index('calls_by_prompt').on(table.isPromptPending, table.startedAt),
+    index('calls_by_source').on(table.source, table.endedAt),
     defineEnumCheck('direction', CALL_DIRECTIONS),
     defineEnumCheck('duration_accuracy', DURATION_ACCURACIES),
     defineEnumCheck('status', CALL_STATUSES),
