@@ -1,4 +1,5 @@
 import type { CallStatus, SuppressReason } from '@/lib/calls/call';
+import type { SearchTerm } from '@/lib/calls/call-search';
 import type { DateRange } from '@/lib/time/local-time';
 
 /** Selects the calls that match every field that is set. Lists, reports and exports share it. */
@@ -12,4 +13,6 @@ export interface CallFilter {
   tagIds?: string[];
   hasClient?: boolean;
   minDurationSec?: number;
+  /** Matches a call that has every term. */
+  searchTerms?: SearchTerm[];
 }

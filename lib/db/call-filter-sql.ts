@@ -1,6 +1,7 @@
-import { and, between, eq, gte, inArray, not, sql } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, not, or, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { CallFilter } from '@/lib/calls/call-filter';
+import type { SearchTerm } from '@/lib/calls/call-search';
 import { matchAnyValue } from '@/lib/db/bulk-sql';
 import { callsTable } from '@/lib/db/schema/calls';
 import { callTagsTable } from '@/lib/db/schema/tags';
@@ -9,6 +10,14 @@ import { callTagsTable } from '@/lib/db/schema/tags';
 function matchTagLink(linkCondition: SQL): SQL {
   return sql`exists (select 1 from ${callTagsTable}
     where ${callTagsTable.callId} = ${callsTable.id} and ${linkCondition})`;
+}
+
+/** Unlike LIKE, `instr` has no wildcards, so `%` and `_` are plain text. */
+function matchSearchTerm({ searchKeys, tagIds }: SearchTerm): SQL | undefined {
+  return or(
+    ...searchKeys.map((searchKey) => sql`instr(${callsTable.searchKey}, ${searchKey}) > 0`),
+    tagIds.length > 0 ? matchTagLink(matchAnyValue(callTagsTable.tagId, tagIds)) : undefined,
+  );
 }
 
 export function buildCallCondition(filter: CallFilter): SQL | undefined {
@@ -26,5 +35,5 @@ export function buildCallCondition(filter: CallFilter): SQL | undefined {
     const clientCondition = matchTagLink(eq(callTagsTable.tagKind, 'client'));
     conditions.push(hasClient ? clientCondition : not(clientCondition));
   }
-  return and(...conditions);
+  return and(...conditions, ...(filter.searchTerms ?? []).map(matchSearchTerm));
 }

@@ -3,10 +3,13 @@ import type { SQL } from 'drizzle-orm';
 import type { BillingInput } from '@/lib/billing/billing';
 import type { Call } from '@/lib/calls/call';
 import type { CallFilter } from '@/lib/calls/call-filter';
+import { matchAnyValue } from '@/lib/db/bulk-sql';
 import { buildCallCondition } from '@/lib/db/call-filter-sql';
 import { attachTags, CALL_COLUMNS } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
 import { callCountsTable, callsTable } from '@/lib/db/schema/calls';
+import { callTagsTable, tagCallCountsTable } from '@/lib/db/schema/tags';
+import type { LocalDate } from '@/lib/time/local-time';
 
 /** A position in a list. `localDate` sorts first, so a day stays together across time zones. */
 export type CallCursor = Pick<Call, 'localDate' | 'startedAt' | 'id'>;
@@ -24,6 +27,12 @@ export interface CallCounts {
   reviewCount: number;
 }
 
+export interface DayTotal {
+  localDate: LocalDate;
+  callCount: number;
+  durationSec: number;
+}
+
 export type BillingRow = BillingInput & Pick<Call, 'localDate'>;
 
 /** Reads the calls that match a filter. */
@@ -32,12 +41,19 @@ export interface CallListRepository {
   listCalls(filter: CallFilter, page: PageRequest): Promise<Call[]>;
   /** Returns only the fields that totals need, in no particular order. */
   listBillingRows(filter: CallFilter): Promise<BillingRow[]>;
+  /** Returns the id of every match, in no particular order. */
+  listCallIds(filter: CallFilter): Promise<string[]>;
+  /** Returns the totals of each of `localDates` that has a match, newest first. */
+  listDayTotals(filter: CallFilter, localDates: LocalDate[]): Promise<DayTotal[]>;
   /** Stops counting at `limit`. */
   countCalls(filter: CallFilter, limit: number): Promise<number>;
   getCallCounts(): Promise<CallCounts>;
 }
 
 const { localDate, startedAt, id } = callsTable;
+
+/** Up to this many calls, sorting a tag's calls is quicker than finding them in date order. */
+const MAX_SORTED_CALL_COUNT = 3000;
 
 const BILLING_COLUMNS = {
   localDate,
@@ -59,12 +75,31 @@ function sumCallCounts(rows: { callCount: number }[]): number {
 }
 
 export function createCallListRepository({ orm }: Database): CallListRepository {
+  /**
+   * Repeats the tag filter in a form that makes SQLite start from the tags' links. Without it, one
+   * page of a rarely used tag scans every call.
+   */
+  async function buildRareTagCondition({
+    tagIds,
+    dateRange,
+  }: CallFilter): Promise<SQL | undefined> {
+    if (!tagIds?.length || dateRange) return undefined;
+    const tagCounts = await orm
+      .select()
+      .from(tagCallCountsTable)
+      .where(matchAnyValue(tagCallCountsTable.tagId, tagIds));
+    if (sumCallCounts(tagCounts) > MAX_SORTED_CALL_COUNT) return undefined;
+    return sql`${id} in (select ${callTagsTable.callId} from ${callTagsTable}
+      where ${matchAnyValue(callTagsTable.tagId, tagIds)})`;
+  }
+
   return {
     async listCalls(filter, { limit, after }) {
+      const rareTagCondition = await buildRareTagCondition(filter);
       const rows = await orm
         .select(CALL_COLUMNS)
         .from(callsTable)
-        .where(and(after && matchOlderCalls(after), buildCallCondition(filter)))
+        .where(and(after && matchOlderCalls(after), rareTagCondition, buildCallCondition(filter)))
         .orderBy(desc(localDate), desc(startedAt), desc(id))
         .limit(limit);
       return attachTags(orm, rows);
@@ -76,6 +111,24 @@ export function createCallListRepository({ orm }: Database): CallListRepository 
         .from(callsTable)
         .where(buildCallCondition(filter));
       return attachTags(orm, rows);
+    },
+
+    async listCallIds(filter) {
+      const rows = await orm.select({ id }).from(callsTable).where(buildCallCondition(filter));
+      return rows.map((row) => row.id);
+    },
+
+    async listDayTotals(filter, localDates) {
+      return orm
+        .select({
+          localDate,
+          callCount: count(),
+          durationSec: sql<number>`sum(${callsTable.durationSec})`,
+        })
+        .from(callsTable)
+        .where(and(matchAnyValue(localDate, localDates), buildCallCondition(filter)))
+        .groupBy(localDate)
+        .orderBy(desc(localDate));
     },
 
     async countCalls(filter, limit) {
