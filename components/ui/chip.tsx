@@ -12,6 +12,8 @@ interface ChipProps {
   onPress(): void;
   /** Leave it out for a chip that is a plain button. */
   isSelected?: boolean;
+  /** Marks a chip of a group in which exactly one is selected. */
+  isExclusive?: boolean;
   /** A tag's color: a dot while unselected, and the tint once selected. */
   color?: ColorToken;
   icon?: IconName;
@@ -22,19 +24,21 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  isExclusive = false,
   color,
   icon,
   accessibilityLabel = label,
 }: ChipProps): ReactNode {
   const colors = useColors();
   const selectedColor = color ?? 'primary-text';
+  const selectionRole = isExclusive ? 'radio' : 'checkbox';
   const style = isSelected
     ? { ...getTintStyle(colors[selectedColor]), borderColor: colors[selectedColor] }
     : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       hitSlop={{ top: 6, bottom: 6 }}

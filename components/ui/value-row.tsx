@@ -11,10 +11,20 @@ interface ValueRowProps {
   onPress(): void;
   icon?: IconName;
   error?: string;
+  /** Emphasizes the label instead of the value, to match a `SwitchRow` beside it. */
+  isSetting?: boolean;
 }
 
 /** A labelled value that opens its editor. */
-export function ValueRow({ label, value, onPress, icon, error }: ValueRowProps): ReactNode {
+export function ValueRow({
+  label,
+  value,
+  onPress,
+  icon,
+  error,
+  isSetting,
+}: ValueRowProps): ReactNode {
+  const valueColor = isSetting ? 'muted' : 'foreground';
   return (
     <View>
       <Pressable
@@ -25,10 +35,15 @@ export function ValueRow({ label, value, onPress, icon, error }: ValueRowProps):
       >
         {icon && <Icon name={icon} size={18} color="muted" />}
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text color="muted">{label}</Text>
           <Text
-            variant="value"
-            color={error === undefined ? 'foreground' : 'error'}
+            color={isSetting ? 'foreground' : 'muted'}
+            className={isSetting ? 'font-inter-medium' : ''}
+          >
+            {label}
+          </Text>
+          <Text
+            variant={isSetting ? 'body' : 'value'}
+            color={error === undefined ? valueColor : 'error'}
             numberOfLines={1}
           >
             {value}
