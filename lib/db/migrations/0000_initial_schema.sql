@@ -53,6 +53,7 @@ CREATE TABLE `calls` (
 CREATE INDEX `calls_by_date` ON `calls` (`local_date`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `calls_by_status` ON `calls` (`status`,`local_date`,`started_at`,`id`);--> statement-breakpoint
 CREATE INDEX `calls_by_completion` ON `calls` (`status`,`completed`,`local_date`,`started_at`,`id`);--> statement-breakpoint
+CREATE INDEX `calls_by_number` ON `calls` (`phone_number_e164`,`started_at`);--> statement-breakpoint
 CREATE INDEX `calls_by_prompt` ON `calls` (`is_prompt_pending`,`started_at`);--> statement-breakpoint
 CREATE INDEX `calls_by_source` ON `calls` (`source`,`ended_at`);--> statement-breakpoint
 CREATE TABLE `excluded_contacts` (

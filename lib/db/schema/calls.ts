@@ -50,6 +50,7 @@ export const callsTable = sqliteTable(
       table.startedAt,
       table.id,
     ),
+    index('calls_by_number').on(table.phoneNumberE164, table.startedAt),
     index('calls_by_prompt').on(table.isPromptPending, table.startedAt),
     index('calls_by_source').on(table.source, table.endedAt),
     defineEnumCheck('direction', CALL_DIRECTIONS),
