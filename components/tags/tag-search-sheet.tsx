@@ -2,9 +2,9 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { TagChips } from '@/components/tags/tag-chips';
 import type { TagSelectionProps } from '@/components/tags/tag-chips';
+import { NoMatchingTags } from '@/components/tags/tag-list';
 import { Button } from '@/components/ui/button';
 import { ChipGroup } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';
 import { SearchField } from '@/components/ui/text-field';
@@ -39,13 +39,7 @@ export function TagSearchSheet({
       footer={<Button label="Done" onPress={onClose} />}
     >
       <SearchField label="Search tags" value={searchText} onChangeText={setSearchText} />
-      {groups.length === 0 && (
-        <EmptyState
-          icon="search-off"
-          title="No tags match"
-          message="Try another part of the name."
-        />
-      )}
+      {groups.length === 0 && <NoMatchingTags />}
       {groups.map(({ kind, tags }) => (
         <Field key={kind} label={`${TAG_KIND_LABELS[kind]}s`}>
           <ChipGroup>

@@ -35,3 +35,7 @@ export function findTagWithName(usages: TagUsage[], name: string): Tag | null {
   const nameKey = createNameKey(name);
   return usages.find(({ tag }) => createNameKey(tag.name) === nameKey)?.tag ?? null;
 }
+
+export function includesRate(usages: TagUsage[]): boolean {
+  return usages.some(({ tag }) => tag.hourlyRateMinor !== null);
+}
