@@ -4,11 +4,12 @@ import type { Action } from '@/hooks/use-action';
 import { useRuntimeQuery } from '@/hooks/use-runtime-query';
 import { excludeNumbers } from '@/lib/settings/exclude-numbers';
 import type { NumberExclusion } from '@/lib/settings/exclude-numbers';
+import { sortExcludedContacts } from '@/lib/settings/excluded-contact';
 import type { ExcludedContact } from '@/lib/settings/excluded-contact';
 
 export function useExcludedContacts(): UseQueryResult<ExcludedContact[]> {
-  return useRuntimeQuery(['excludedContacts'], ({ repositories }) =>
-    repositories.settings.listExcludedContacts(),
+  return useRuntimeQuery(['excludedContacts'], async ({ repositories }) =>
+    sortExcludedContacts(await repositories.settings.listExcludedContacts()),
   );
 }
 

@@ -9,6 +9,7 @@ import { usePickers } from '@/hooks/use-pickers';
 import { showToast } from '@/hooks/use-toast';
 import { createTypedNumberSchema, listContactNumbers } from '@/lib/calls/typed-number';
 import type { Contact } from '@/lib/services';
+import { collapseWhitespace } from '@/lib/text';
 import { findInputError } from '@/lib/validation';
 
 export interface NumberSelection {
@@ -20,6 +21,8 @@ export interface NumberSelection {
 interface AddNumberSheetProps {
   title: string;
   submitLabel: string;
+  /** Lets the user name a typed number. */
+  hasNameField?: boolean;
   isBusy: boolean;
   onSubmit(selection: NumberSelection): void;
   onClose(): void;
@@ -28,6 +31,7 @@ interface AddNumberSheetProps {
 export function AddNumberSheet({
   title,
   submitLabel,
+  hasNameField = false,
   isBusy,
   onSubmit,
   onClose,
@@ -36,13 +40,15 @@ export function AddNumberSheet({
   const permissions = usePermissions();
   const { pickContact } = usePickers();
   const [typedNumber, setTypedNumber] = useState('');
+  const [typedName, setTypedName] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const numberSchema = createTypedNumberSchema(phoneRegion);
 
   function submitTypedNumber(): void {
     setHasSubmitted(true);
     const result = numberSchema.safeParse(typedNumber);
-    if (result.success) onSubmit({ phoneNumbersE164: [result.data], contactName: null });
+    const contactName = collapseWhitespace(typedName) || null;
+    if (result.success) onSubmit({ phoneNumbersE164: [result.data], contactName });
   }
 
   function submitContact(contact: Contact): void {
@@ -54,19 +60,19 @@ export function AddNumberSheet({
   return (
     <Sheet
       title={title}
-      hasUnsavedChanges={typedNumber !== ''}
+      hasUnsavedChanges={typedNumber !== '' || typedName !== ''}
       onClose={onClose}
       footer={<Button label={submitLabel} isBusy={isBusy} onPress={submitTypedNumber} />}
     >
-      {permissions.contacts === 'granted' && (
-        <Button
-          label="Choose from contacts"
-          icon="contacts"
-          variant="tonal"
-          size="medium"
-          onPress={() => pickContact(submitContact)}
-        />
-      )}
+      <Button
+        label={
+          permissions.contacts === 'granted' ? 'Choose from contacts' : 'Allow access to contacts'
+        }
+        icon="contacts"
+        variant="tonal"
+        size="medium"
+        onPress={() => pickContact(submitContact)}
+      />
       <TextField
         label="Phone number"
         keyboardType="phone-pad"
@@ -76,6 +82,16 @@ export function AddNumberSheet({
         onChangeText={setTypedNumber}
         onSubmitEditing={submitTypedNumber}
       />
+      {hasNameField && (
+        <TextField
+          label="Name (optional)"
+          autoCapitalize="words"
+          returnKeyType="done"
+          value={typedName}
+          onChangeText={setTypedName}
+          onSubmitEditing={submitTypedNumber}
+        />
+      )}
     </Sheet>
   );
 }
