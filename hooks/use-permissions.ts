@@ -49,7 +49,7 @@ export function useRequestPermission(): Action<PermissionName, { isGranted: bool
       await offerSystemSettings(runtime, name);
     await refreshQueries(queryClient);
     // Tracking starts at the first sync that finds the permission granted.
-    await syncCalls(runtime);
+    if (name === 'phoneState') await syncCalls(runtime);
     return { isGranted: status === 'granted' };
   }
 

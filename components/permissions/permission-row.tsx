@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PermissionDetails } from '@/components/permissions/permission-details';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Tile } from '@/components/ui/tile';
+import { usePermissions } from '@/hooks/use-permissions';
+import type { PermissionName } from '@/lib/services';
+
+interface PermissionControlProps {
+  permission: PermissionDetails;
+  onRequest(name: PermissionName): void;
+}
+
+function PermissionControl({ permission, onRequest }: PermissionControlProps): ReactNode {
+  const { name, title } = permission;
+  const status = usePermissions()[name];
+
+  if (status === 'granted') {
+    return (
+      <View accessible role="img" aria-label={`${title} is allowed`}>
+        <Icon name="check-circle" size={26} color="primary" />
+      </View>
+    );
+  }
+  return (
+    <Button
+      label={status === 'blocked' ? 'Settings' : 'Allow'}
+      accessibilityLabel={status === 'blocked' ? `Allow ${title} in settings` : `Allow ${title}`}
+      variant="tonal"
+      size="small"
+      onPress={() => onRequest(name)}
+    />
+  );
+}
+
+interface PermissionRowProps extends PermissionControlProps {
+  subtitle: string;
+}
+
+export function PermissionRow({ permission, subtitle, onRequest }: PermissionRowProps): ReactNode {
+  return (
+    <ListRow
+      title={permission.title}
+      subtitle={subtitle}
+      leading={<Tile icon={permission.icon} color={permission.color} />}
+      control={<PermissionControl permission={permission} onRequest={onRequest} />}
+    />
+  );
+}
