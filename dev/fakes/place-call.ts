@@ -1,6 +1,6 @@
 import type { FakePhone } from '@/dev/fakes/fake-phone';
 import { isGranted } from '@/dev/fakes/phone-state';
-import type { PhoneEvent } from '@/lib/services';
+import type { CallLogEntry, PhoneEvent } from '@/lib/services';
 import { SECOND_MS } from '@/lib/time/local-time';
 import { ENTRY_TYPES } from '@/lib/tracking/call-log-entry';
 
@@ -17,10 +17,20 @@ export interface SimulatedCall {
 const RINGING_DURATION_MS = 5 * SECOND_MS;
 const CALL_LOG_DELAY_MS = 400;
 
+/** An entry's date identifies it, and only a simulator can start two calls in one millisecond. */
+function findUnusedEntryDate(entries: CallLogEntry[], timeMs: number): number {
+  const isUsed = entries.some((entry) => entry.at === timeMs);
+  return isUsed ? findUnusedEntryDate(entries, timeMs + 1) : timeMs;
+}
+
 /** Plays one call as Android reports it, and leaves the clock after the sync that follows it. */
 export async function placeCall(phone: FakePhone, call: SimulatedCall): Promise<void> {
   const { store, services } = phone;
-  const { number, direction = 'incoming', isAnswered = true, at = store.getState().timeMs } = call;
+  const { number, direction = 'incoming', isAnswered = true } = call;
+  const at = findUnusedEntryDate(
+    store.getState().callLogEntries,
+    call.at ?? services.clock.getTimeMs(),
+  );
   const durationSec = isAnswered ? call.durationSec : 0;
   const answeredAt = at + RINGING_DURATION_MS;
   const endedAt = answeredAt + durationSec * SECOND_MS;

@@ -42,7 +42,15 @@ const MAX_REPEAT_DELAY_MS = 5 * SECOND_MS;
 
 /** Uses the uptime, because the wall clock can jump. */
 function getElapsedMs(earlierEvent: PhoneEvent, laterEvent: PhoneEvent): number {
-  return Math.max(0, laterEvent.elapsedRealtimeMs - earlierEvent.elapsedRealtimeMs);
+  return laterEvent.elapsedRealtimeMs - earlierEvent.elapsedRealtimeMs;
+}
+
+function continuesGroup({ lastEvent }: EventGroup, event: PhoneEvent): boolean {
+  // A lower uptime reveals a reboot on a phone that does not maintain the boot count.
+  const isSameBoot =
+    event.bootCount === lastEvent.bootCount &&
+    event.elapsedRealtimeMs >= lastEvent.elapsedRealtimeMs;
+  return isSameBoot && lastEvent.state !== 'idle';
 }
 
 function startGroup(event: PhoneEvent): EventGroup {
@@ -76,7 +84,7 @@ function groupEvents(events: PhoneEvent[]): EventGroup[] {
   const groups: EventGroup[] = [];
   for (const event of events) {
     const group = groups.at(-1);
-    if (group?.lastEvent.bootCount === event.bootCount && group.lastEvent.state !== 'idle') {
+    if (group && continuesGroup(group, event)) {
       groups[groups.length - 1] = extendGroup(group, event);
     } else {
       groups.push(startGroup(event));
