@@ -36,12 +36,17 @@ export interface CallListState<Heading> {
  * sharing compares by index, and so replaces every item below one that was added or removed.
  */
 function shareItemsByKey(previousData: unknown, nextData: unknown): ListData<unknown> {
-  const previousItems = (previousData as ListData<unknown> | undefined)?.items ?? [];
-  const previousItemsByKey = new Map(previousItems.map((item) => [item.key, item]));
+  const previousList = previousData as ListData<unknown> | undefined;
   const nextList = nextData as ListData<unknown>;
+  // Placeholder data passes through here on each render, so the same list must stay the same object.
+  if (!previousList || previousList === nextList || previousList.queryHash !== nextList.queryHash) {
+    return nextList;
+  }
+
+  const previousItems = new Map(previousList.items.map((item) => [item.key, item]));
   return {
     ...nextList,
-    items: nextList.items.map((item) => replaceEqualDeep(previousItemsByKey.get(item.key), item)),
+    items: nextList.items.map((item) => replaceEqualDeep(previousItems.get(item.key), item)),
   };
 }
 
