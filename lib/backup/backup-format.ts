@@ -106,6 +106,13 @@ export const callRecordSchema = z
 export const callImportRecordSchema = z.object({
   sourceKey: idSchema,
   callId: idSchema.nullable(),
+  entryWindow: z
+    .object({
+      firstEventAt: timeMsSchema,
+      earliestEntryAt: timeMsSchema,
+      latestEntryAt: timeMsSchema,
+    })
+    .nullable(),
 });
 
 export type SettingsRecord = z.infer<typeof settingsRecordSchema>;
@@ -130,7 +137,7 @@ export interface Backup {
 
 const listSchema = z.array(z.unknown());
 
-/** Leaves the records of each list unchecked, so that they can be parsed in chunks. */
+/** Leaves the records of each list unchecked, so that they can be parsed in batches. */
 export const backupEnvelopeSchema = z.object({
   createdAt: timeMsSchema,
   settings: settingsRecordSchema,

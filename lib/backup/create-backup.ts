@@ -1,6 +1,6 @@
 import { encodeBackup } from '@/lib/backup/encode-backup';
-import { scaleProgress } from '@/lib/backup/progress';
-import type { ProgressListener } from '@/lib/backup/progress';
+import { scaleProgress } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
 import { readSnapshot } from '@/lib/backup/read-snapshot';
 import { validateBackup } from '@/lib/backup/validate-backup';
 import type { Runtime } from '@/lib/runtime';
@@ -9,7 +9,7 @@ import { getToday } from '@/lib/time/local-time';
 /** Returns the content of a backup file. It has passed every check that a restore applies. */
 export async function createBackup(
   { repositories, clock }: Runtime,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<Uint8Array> {
   const snapshot = await readSnapshot(repositories, scaleProgress(onProgress, 0, 0.6));
   const document = { ...snapshot, createdAt: clock.getTimeMs() };
@@ -17,7 +17,7 @@ export async function createBackup(
   return encodeBackup(backup, scaleProgress(onProgress, 0.85, 1));
 }
 
-export async function shareBackup(runtime: Runtime, onProgress: ProgressListener): Promise<void> {
+export async function shareBackup(runtime: Runtime, onProgress?: ProgressListener): Promise<void> {
   const { repositories, clock, files } = runtime;
   const content = await createBackup(runtime, onProgress);
   const lastBackupAt = clock.getTimeMs();

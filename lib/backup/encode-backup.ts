@@ -5,8 +5,8 @@ import {
   MAX_BACKUP_SIZE_MB,
 } from '@/lib/backup/backup-format';
 import type { Backup } from '@/lib/backup/backup-format';
-import { mapInChunks } from '@/lib/backup/progress';
-import type { ProgressListener } from '@/lib/backup/progress';
+import { mapInBatches } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
 import { UserFacingError } from '@/lib/errors';
 
 function encodeText(text: string): Uint8Array {
@@ -24,7 +24,7 @@ async function encodeList(
     return [encodeText(offset > 0 ? `,${lines}` : lines)];
   }
 
-  const chunks = await mapInChunks(records, encodeChunk, onProgress);
+  const chunks = await mapInBatches(records, encodeChunk, onProgress);
   return [encodeText(`,\n"${listName}":[`), ...chunks, encodeText('\n]')];
 }
 

@@ -1,7 +1,8 @@
 import type { Backup, CallImportRecord, CallRecord } from '@/lib/backup/backup-format';
 import { convertCallToRecord, convertRecordToCall } from '@/lib/backup/backup-records';
-import { mapInChunks, scaleProgress } from '@/lib/backup/progress';
-import type { ProgressListener } from '@/lib/backup/progress';
+import { mapInBatches, scaleProgress } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
+import { matchImports } from '@/lib/backup/match-imports';
 import { findDuplicatePartIds } from '@/lib/backup/split-parts';
 import type { Call } from '@/lib/calls/call';
 import type { Repositories } from '@/lib/db/repositories';
@@ -18,36 +19,10 @@ export interface CallMerge {
   deletedCount: number;
 }
 
-interface ImportMatches {
-  /** Maps a call id of the file to the stored call with its `sourceKey`; null if that is deleted. */
-  storedIdsByRecordId: Map<string, string | null>;
-  newImports: CallImportRecord[];
-}
-
-async function matchImports(
-  { backups }: Repositories,
-  fileImports: CallImportRecord[],
-  onProgress: ProgressListener,
-): Promise<ImportMatches> {
-  const storedImports = await mapInChunks(
-    fileImports.map((fileImport) => fileImport.sourceKey),
-    (sourceKeys) => backups.listCallImportsByKey(sourceKeys),
-    onProgress,
-  );
-  const storedIdsByKey = new Map(storedImports.map(({ sourceKey, callId }) => [sourceKey, callId]));
-
-  const storedIdsByRecordId = new Map<string, string | null>();
-  for (const { sourceKey, callId } of fileImports) {
-    const storedId = storedIdsByKey.get(sourceKey);
-    if (callId === null || storedId === undefined) continue;
-    storedIdsByRecordId.set(callId, storedIdsByRecordId.get(callId) ?? storedId);
-  }
-  const newImports = fileImports.filter(({ sourceKey }) => !storedIdsByKey.has(sourceKey));
-  return { storedIdsByRecordId, newImports };
-}
-
 function shouldReplaceCall(storedCall: Call, fileCall: Call): boolean {
   if (storedCall.source !== 'auto' || storedCall.isUserModified) return false;
+  // With no number and no edit, the file's version has nothing that the stored one lacks.
+  if (fileCall.rawNumber === '' && !fileCall.isUserModified) return false;
   return (
     JSON.stringify(convertCallToRecord(storedCall)) !==
     JSON.stringify(convertCallToRecord(fileCall))
@@ -62,7 +37,7 @@ export async function mergeCalls(
   onProgress: ProgressListener,
 ): Promise<CallMerge> {
   const { storedIdsByRecordId, newImports } = await matchImports(
-    repositories,
+    repositories.backups,
     backup.callImports,
     scaleProgress(onProgress, 0, 0.2),
   );
@@ -102,7 +77,11 @@ export async function mergeCalls(
     return callId === undefined ? fileImport : { ...fileImport, callId };
   }
 
-  const newCalls = await mapInChunks(backup.calls, matchRecords, scaleProgress(onProgress, 0.2, 1));
+  const newCalls = await mapInBatches(
+    backup.calls,
+    matchRecords,
+    scaleProgress(onProgress, 0.2, 1),
+  );
   const duplicateIds = await findDuplicatePartIds(repositories, backup, newCalls, replacedCalls);
   const addedCalls = newCalls.filter((call) => !duplicateIds.has(call.id));
   return {

@@ -2,7 +2,7 @@ import type { Backup } from '@/lib/backup/backup-format';
 import { convertRecordToTag } from '@/lib/backup/backup-records';
 import { mergeCalls } from '@/lib/backup/merge-calls';
 import { mergeTags } from '@/lib/backup/merge-tags';
-import type { ProgressListener } from '@/lib/backup/progress';
+import type { ProgressListener } from '@/lib/batches';
 import type { RestoreSummary } from '@/lib/backup/restore-summary';
 import type { RestoreChanges } from '@/lib/db/backup-repository';
 import type { Runtime } from '@/lib/runtime';

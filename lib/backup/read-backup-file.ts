@@ -7,12 +7,13 @@ import {
 } from '@/lib/backup/backup-format';
 import type { Backup } from '@/lib/backup/backup-format';
 import { createDamagedBackupError } from '@/lib/backup/damaged-backup-error';
-import type { ProgressListener } from '@/lib/backup/progress';
+import type { ProgressListener } from '@/lib/batches';
 import { validateBackup } from '@/lib/backup/validate-backup';
 import { UserFacingError } from '@/lib/errors';
 import type { PickedFile } from '@/lib/services';
 
 const BYTE_ORDER_MARK = /^\uFEFF/;
+const FILE_START = `{"format":"${BACKUP_FORMAT}"`;
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 const versionSchema = z.object({ version: z.int().positive() });
 
@@ -29,7 +30,8 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch {
     // The SyntaxError is not passed on, because its message quotes the file.
-    if (!text.includes(BACKUP_FORMAT)) throw createUnknownFormatError();
+    const isPartOfBackup = text.includes(BACKUP_FORMAT) || FILE_START.startsWith(text);
+    if (!isPartOfBackup) throw createUnknownFormatError();
     throw new UserFacingError(
       'backup must be well-formed JSON',
       'This backup is cut off or damaged. Copy or download it again, or choose an earlier one.',

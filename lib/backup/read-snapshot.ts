@@ -1,7 +1,7 @@
 import type { Backup, CallImportRecord, CallRecord } from '@/lib/backup/backup-format';
 import { convertCallToRecord, convertTagToRecord } from '@/lib/backup/backup-records';
-import { CHUNK_SIZE } from '@/lib/backup/progress';
-import type { ProgressListener } from '@/lib/backup/progress';
+import { BATCH_SIZE } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
 import type { CallCursor } from '@/lib/db/call-list-repository';
 import type { Repositories } from '@/lib/db/repositories';
 import { yieldToEventLoop } from '@/lib/task-queue';
@@ -15,9 +15,9 @@ async function readCalls(
   const records: CallRecord[] = [];
   let after: CallCursor | undefined;
   while (true) {
-    const page = await callLists.listCalls({}, { limit: CHUNK_SIZE, after });
+    const page = await callLists.listCalls({}, { limit: BATCH_SIZE, after });
     records.push(...page.map(convertCallToRecord));
-    if (page.length < CHUNK_SIZE) return records.reverse();
+    if (page.length < BATCH_SIZE) return records.reverse();
     after = page.at(-1);
     onProgress(records.length / totalCount);
     await yieldToEventLoop();
@@ -27,9 +27,9 @@ async function readCalls(
 async function readCallImports({ backups }: Repositories): Promise<CallImportRecord[]> {
   const records: CallImportRecord[] = [];
   while (true) {
-    const page = await backups.listCallImports(records.at(-1)?.sourceKey ?? '', CHUNK_SIZE);
+    const page = await backups.listCallImports(records.at(-1)?.sourceKey ?? '', BATCH_SIZE);
     records.push(...page);
-    if (page.length < CHUNK_SIZE) return records;
+    if (page.length < BATCH_SIZE) return records;
     await yieldToEventLoop();
   }
 }

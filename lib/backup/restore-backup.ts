@@ -2,8 +2,8 @@ import type { Backup } from '@/lib/backup/backup-format';
 import { getBackupTime } from '@/lib/backup/backup-status';
 import type { BackupTime } from '@/lib/backup/backup-status';
 import { planRestore } from '@/lib/backup/plan-restore';
-import { scaleProgress } from '@/lib/backup/progress';
-import type { ProgressListener } from '@/lib/backup/progress';
+import { scaleProgress } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
 import { readBackupFile } from '@/lib/backup/read-backup-file';
 import type { RestoreSummary } from '@/lib/backup/restore-summary';
 import type { Runtime } from '@/lib/runtime';
@@ -20,7 +20,7 @@ export interface RestorePreview {
 export async function previewRestore(
   runtime: Runtime,
   file: PickedFile,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<RestorePreview> {
   const backup = await readBackupFile(file, scaleProgress(onProgress, 0, 0.5));
   const { summary } = await planRestore(runtime, backup, scaleProgress(onProgress, 0.5, 1));
@@ -32,7 +32,7 @@ export async function previewRestore(
 export function restoreBackup(
   runtime: Runtime,
   backup: Backup,
-  onProgress: ProgressListener,
+  onProgress?: ProgressListener,
 ): Promise<RestoreSummary> {
   return runtime.writeQueue.runTask(async () => {
     const plan = await planRestore(runtime, backup, scaleProgress(onProgress, 0, 0.3));

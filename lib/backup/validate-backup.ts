@@ -11,8 +11,8 @@ import {
 import type { Backup } from '@/lib/backup/backup-format';
 import { createDamagedBackupError } from '@/lib/backup/damaged-backup-error';
 import type { ListName, RecordPosition } from '@/lib/backup/damaged-backup-error';
-import { mapInChunks } from '@/lib/backup/progress';
-import type { ProgressListener } from '@/lib/backup/progress';
+import { mapInBatches } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
 import { validateReferences } from '@/lib/backup/validate-references';
 
 /** Names the field and omits its value, which can be a name, a note or a phone number. */
@@ -43,7 +43,7 @@ export async function validateBackup(
     schema: z.ZodType<Output>,
     onListProgress?: ProgressListener,
   ): Promise<Output[]> {
-    return mapInChunks(
+    return mapInBatches(
       envelope[listName],
       (records, offset) =>
         records.map((record, index) =>

@@ -1,22 +1,26 @@
 import { and, between, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
-import { mapInChunks } from '@/lib/backup/progress';
-import type { ProgressListener } from '@/lib/backup/progress';
+import { mapInBatches } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
 import type { Call } from '@/lib/calls/call';
-import { buildInserts, buildUpserts, matchAnyValue } from '@/lib/db/bulk-sql';
+import { buildInserts, buildUpserts } from '@/lib/db/bulk-sql';
+import {
+  buildCallImportInserts,
+  selectImportPage,
+  selectImportsInRanges,
+} from '@/lib/db/call-import-rows';
+import type { ImportInRange, SourceKeyRange } from '@/lib/db/call-import-rows';
 import { buildCallUpserts } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
 import { callsTable } from '@/lib/db/schema/calls';
 import { excludedContactsTable, settingsTable, workHoursTable } from '@/lib/db/schema/settings';
 import { clientNumbersTable, tagsTable } from '@/lib/db/schema/tags';
-import { callImportsTable } from '@/lib/db/schema/tracking';
 import { buildClientNumberUpserts, buildTagUpserts, selectTags } from '@/lib/db/tag-rows';
 import type { ExcludedContact } from '@/lib/settings/excluded-contact';
 import type { Settings } from '@/lib/settings/settings';
 import type { WorkHours } from '@/lib/settings/work-hours';
 import type { ClientNumber, Tag } from '@/lib/tags/tag';
 import { addLocalDays } from '@/lib/time/local-time';
-
-type CallImportRow = typeof callImportsTable.$inferSelect;
+import type { CallImport } from '@/lib/tracking/call-import';
 
 /** The rows that a restore inserts or overwrites. */
 export interface RestoreChanges {
@@ -26,16 +30,15 @@ export interface RestoreChanges {
   clientNumbers: ClientNumber[];
   excludedContacts: ExcludedContact[];
   calls: Call[];
-  callImports: CallImportRow[];
+  callImports: CallImport[];
 }
 
 export interface BackupRepository {
   listTags(): Promise<Tag[]>;
   listClientNumbers(): Promise<ClientNumber[]>;
   /** Returns one page, ordered by `sourceKey`. */
-  listCallImports(afterSourceKey: string, limit: number): Promise<CallImportRow[]>;
-  /** Omits keys that are not stored. */
-  listCallImportsByKey(sourceKeys: string[]): Promise<CallImportRow[]>;
+  listCallImports(afterSourceKey: string, limit: number): Promise<CallImport[]>;
+  listImportsInRanges(ranges: SourceKeyRange[]): Promise<ImportInRange[]>;
   /** Returns the ids of the stored calls that have the number of `call` and share time with it. */
   listOverlappingCallIds(call: Call): Promise<string[]>;
   /** Returns the `createdAt` of the call that was stored first, or null if there is none. */
@@ -56,19 +59,9 @@ export function createBackupRepository({ orm, executeBatch }: Database): BackupR
         .where(eq(tagsTable.kind, 'client'))
         .orderBy(clientNumbersTable.phoneNumberE164),
 
-    listCallImports: async (afterSourceKey, limit) =>
-      orm
-        .select()
-        .from(callImportsTable)
-        .where(gt(callImportsTable.sourceKey, afterSourceKey))
-        .orderBy(callImportsTable.sourceKey)
-        .limit(limit),
+    listCallImports: (afterSourceKey, limit) => selectImportPage(orm, afterSourceKey, limit),
 
-    listCallImportsByKey: async (sourceKeys) =>
-      orm
-        .select()
-        .from(callImportsTable)
-        .where(matchAnyValue(callImportsTable.sourceKey, sourceKeys)),
+    listImportsInRanges: (ranges) => selectImportsInRanges(orm, ranges),
 
     async listOverlappingCallIds({ localDate, startedAt, endedAt, phoneNumberE164 }) {
       const rows = await orm
@@ -96,13 +89,13 @@ export function createBackupRepository({ orm, executeBatch }: Database): BackupR
     },
 
     async applyRestore(changes, onProgress) {
-      const callStatements = await mapInChunks(
+      const callStatements = await mapInBatches(
         changes.calls,
         (calls) => buildCallUpserts(orm, calls),
         onProgress,
       );
-      const importStatements = await mapInChunks(changes.callImports, (callImports) =>
-        buildInserts(orm, callImportsTable, callImports),
+      const importStatements = await mapInBatches(changes.callImports, (callImports) =>
+        buildCallImportInserts(orm, callImports),
       );
       await executeBatch([
         orm.update(settingsTable).set(changes.settings),

@@ -1,0 +1,62 @@
+import { gt, sql } from 'drizzle-orm';
+import { buildInserts } from '@/lib/db/bulk-sql';
+import type { Orm, Statement } from '@/lib/db/database';
+import { callImportsTable } from '@/lib/db/schema/tracking';
+import type { CallImport } from '@/lib/tracking/call-import';
+
+/** Includes both ends. */
+export interface SourceKeyRange {
+  /** The call of the backup file that the range belongs to. */
+  recordId: string | null;
+  fromKey: string;
+  toKey: string;
+}
+
+/** A stored import, with the `recordId` of the range that contains its key. */
+export type ImportInRange = Pick<CallImport, 'sourceKey' | 'callId'> &
+  Pick<SourceKeyRange, 'recordId'>;
+
+const { sourceKey, callId } = callImportsTable;
+const NO_ENTRY_WINDOW = { firstEventAt: null, earliestEntryAt: null, latestEntryAt: null };
+
+/** Fails if a source key is already stored. */
+export function buildCallImportInserts(orm: Orm, callImports: CallImport[]): Statement[] {
+  const rows = callImports.map(({ entryWindow, ...link }) => ({
+    ...link,
+    ...(entryWindow ?? NO_ENTRY_WINDOW),
+  }));
+  return buildInserts(orm, callImportsTable, rows);
+}
+
+export async function selectImportPage(
+  orm: Orm,
+  afterSourceKey: string,
+  limit: number,
+): Promise<CallImport[]> {
+  const rows = await orm
+    .select()
+    .from(callImportsTable)
+    .where(gt(sourceKey, afterSourceKey))
+    .orderBy(sourceKey)
+    .limit(limit);
+  return rows.map(({ firstEventAt, earliestEntryAt, latestEntryAt, ...link }) => {
+    const hasWindow = firstEventAt !== null && earliestEntryAt !== null && latestEntryAt !== null;
+    return {
+      ...link,
+      entryWindow: hasWindow ? { firstEventAt, earliestEntryAt, latestEntryAt } : null,
+    };
+  });
+}
+
+export function selectImportsInRanges(
+  orm: Orm,
+  ranges: SourceKeyRange[],
+): Promise<ImportInRange[]> {
+  // A cross join fixes the loop order, so each range is one search of the primary key.
+  return orm
+    .select({ recordId: sql<string | null>`value ->> 'recordId'`, sourceKey, callId })
+    .from(sql`json_each(${JSON.stringify(ranges)})`)
+    .crossJoin(callImportsTable)
+    .where(sql`${sourceKey} between value ->> 'fromKey' and value ->> 'toKey'`)
+    .execute();
+}
