@@ -10,6 +10,11 @@ export function isDecided(call: Pick<Call, 'status'>): boolean {
   return call.status === 'billable' || call.status === 'not_billable';
 }
 
+/** These are the calls that show a billed time; a pending call shows it as a preview. */
+export function isBillableOrPending(call: Pick<Call, 'status'>): boolean {
+  return call.status === 'billable' || call.status === 'pending';
+}
+
 /** No single tap bills such a call: the user confirms or corrects its duration first. */
 export function isDurationUncertain(call: Pick<Call, 'durationAccuracy'>): boolean {
   return call.durationAccuracy === 'uncertain';

@@ -1,12 +1,18 @@
-import { eq } from 'drizzle-orm';
+import { and, between, desc, eq, gt, inArray, lt } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
-import type { Call } from '@/lib/calls/call';
+import type { Call, CallTimes } from '@/lib/calls/call';
 import { matchAnyValue } from '@/lib/db/bulk-sql';
 import { attachTags, buildCallUpserts, CALL_COLUMNS } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
 import { callsTable } from '@/lib/db/schema/calls';
+import { callTagsTable } from '@/lib/db/schema/tags';
 import { buildClientNumberUpserts } from '@/lib/db/tag-rows';
 import type { ClientNumber } from '@/lib/tags/tag';
+import { addLocalDays } from '@/lib/time/local-time';
+
+/** Covers a 24-hour call plus the 26 hours by which two calls' UTC offsets can differ. */
+const OVERLAP_MARGIN_DAYS = 3;
+const RECENT_CALL_COUNT = 100;
 
 /** Reads and writes particular calls. Lists are ordered oldest first. */
 export interface CallRepository {
@@ -14,6 +20,10 @@ export interface CallRepository {
   /** Omits ids that are not stored. */
   listCallsById(callIds: string[]): Promise<Call[]>;
   listCallsToPrompt(): Promise<Call[]>;
+  /** A call that ends at the instant at which another starts does not overlap it. */
+  listOverlappingCalls(times: CallTimes): Promise<Call[]>;
+  /** Returns the distinct ids of the clients on the latest calls with `phoneNumberE164`. */
+  listRecentClientIds(phoneNumberE164: string): Promise<string[]>;
   /** Inserts or overwrites `calls`, their tag links and `clientNumbers` in one transaction. */
   saveCalls(calls: Call[], clientNumbers?: ClientNumber[]): Promise<void>;
   clearPromptFlags(callIds: string[]): Promise<void>;
@@ -41,6 +51,35 @@ export function createCallRepository({ orm, executeBatch }: Database): CallRepos
     },
 
     listCallsToPrompt: () => selectCalls(eq(callsTable.isPromptPending, true)),
+
+    listOverlappingCalls: ({ startedAt, endedAt, localDate }) =>
+      selectCalls(
+        and(
+          between(
+            callsTable.localDate,
+            addLocalDays(localDate, -OVERLAP_MARGIN_DAYS),
+            addLocalDays(localDate, OVERLAP_MARGIN_DAYS),
+          ),
+          lt(callsTable.startedAt, endedAt),
+          gt(callsTable.endedAt, startedAt),
+        ),
+      ),
+
+    async listRecentClientIds(phoneNumberE164) {
+      const recentCallIds = orm
+        .select({ id: callsTable.id })
+        .from(callsTable)
+        .where(eq(callsTable.phoneNumberE164, phoneNumberE164))
+        .orderBy(desc(callsTable.startedAt))
+        .limit(RECENT_CALL_COUNT);
+      const rows = await orm
+        .select({ tagId: callTagsTable.tagId })
+        .from(callTagsTable)
+        .where(
+          and(inArray(callTagsTable.callId, recentCallIds), eq(callTagsTable.tagKind, 'client')),
+        );
+      return [...new Set(rows.map((row) => row.tagId))];
+    },
 
     saveCalls: (calls, clientNumbers = []) =>
       executeBatch([
