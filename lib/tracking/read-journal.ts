@@ -23,7 +23,7 @@ export async function readJournal(
     async () => (await phoneEvents.listEvents()).length > events.length,
   );
   const latestEvents = await phoneEvents.listEvents();
-  // If the new events leave an interval open, it belongs to a call that has just begun.
+  // While events still arrive, an idle event can follow and start another sync.
   const hasNewEvents = latestEvents.length > events.length;
   return reducePhoneEvents(latestEvents, position, { isIdleExpected: hasNewEvents });
 }
