@@ -1,7 +1,38 @@
 import type { ReactNode } from 'react';
+import { SelectionToolbar } from '@/components/calls/selection-toolbar';
+import { WindowedCallList } from '@/components/calls/windowed-call-list';
+import { CompleteAllButton } from '@/components/review/complete-all-button';
+import { ReviewDoneState } from '@/components/review/review-done-state';
+import { ReviewHeader } from '@/components/review/review-header';
+import { SectionHeading } from '@/components/review/section-heading';
 import { Screen } from '@/components/ui/screen';
-import { StackHeader } from '@/components/ui/screen-header';
+import { useCallSelection } from '@/hooks/use-call-selection';
+import { useReview } from '@/hooks/use-review';
 
 export function ReviewScreen(): ReactNode {
-  return <Screen header={<StackHeader title="Review" />}>{null}</Screen>;
+  const { list, reviewCount, hasCallsToComplete, hasOnlyUncountedCalls } = useReview();
+  const selection = useCallSelection();
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ReviewHeader reviewCount={reviewCount} selection={selection} />}
+      footer={
+        selection.isActive ? (
+          <SelectionToolbar selection={selection} />
+        ) : (
+          hasCallsToComplete && <CompleteAllButton />
+        )
+      }
+    >
+      <WindowedCallList
+        list={list}
+        listKind="review"
+        selection={selection}
+        renderHeading={(heading) => <SectionHeading {...heading} />}
+        header={hasOnlyUncountedCalls && <ReviewDoneState />}
+        emptyState={<ReviewDoneState />}
+      />
+    </Screen>
+  );
 }

@@ -4,6 +4,7 @@ import { CallList } from '@/components/calls/call-list';
 import { CallsEmptyState } from '@/components/calls/calls-empty-state';
 import { CallsHeader } from '@/components/calls/calls-header';
 import { PermissionBanners } from '@/components/calls/permission-banners';
+import { SelectionToolbar } from '@/components/calls/selection-toolbar';
 import { Screen } from '@/components/ui/screen';
 import { useCallListControls } from '@/hooks/use-call-list-controls';
 import { createTabFilter } from '@/lib/call-list/call-tabs';
@@ -13,7 +14,11 @@ export function CallsScreen(): ReactNode {
   const { tab, isSearchOpen, searchText, selection } = controls;
 
   return (
-    <Screen isScrollable={false} header={<CallsHeader controls={controls} />}>
+    <Screen
+      isScrollable={false}
+      header={<CallsHeader controls={controls} />}
+      footer={selection.isActive && <SelectionToolbar selection={selection} />}
+    >
       <CallList
         filter={createTabFilter(tab)}
         searchText={searchText}
