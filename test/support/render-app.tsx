@@ -12,6 +12,9 @@ const WINDOW_METRICS = {
   insets: { top: 32, bottom: 16, left: 0, right: 0 },
 };
 
+/** The tab navigator sets its state once more, 32 ms after each transition. */
+const TAB_TRANSITION_TIMEOUT_MS = 70;
+
 let queryNotificationCount = 0;
 notifyManager.setScheduler((notifyObservers) => {
   queryNotificationCount += 1;
@@ -33,6 +36,10 @@ export async function runStep(performStep: () => unknown) {
   } while (previousCount !== queryNotificationCount);
 }
 
+function waitForTabTransition() {
+  return runStep(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_TIMEOUT_MS)));
+}
+
 /** Cold-starts the app on `phone`. */
 export async function launchApp(phone: FakePhone) {
   phone.stopApp();
@@ -43,6 +50,7 @@ export async function launchApp(phone: FakePhone) {
     </SafeAreaProvider>,
   );
   await runStep(yieldToEventLoop);
+  await waitForTabTransition();
 }
 
 /** Ends the app's process, as swiping it out of the recent apps does. */
@@ -69,6 +77,7 @@ export function pressButton(name: string | RegExp) {
 
 export async function openTab(name: 'Calls' | 'Reports' | 'Tags' | 'Settings') {
   await pressElement('tab', new RegExp(`^${name}`));
+  await waitForTabTransition();
 }
 
 /** Replaces the text of the input labelled `label`. */
