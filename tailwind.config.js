@@ -1,4 +1,4 @@
-const { palette } = require('./theme.config');
+const { palette, radii } = require('./theme.config');
 
 module.exports = {
   content: ['./{app,components}/**/*.{ts,tsx}', './dev/simulator/**/*.tsx'],
@@ -10,14 +10,7 @@ module.exports = {
       ...Object.fromEntries(Object.keys(palette).map((token) => [token, `var(--color-${token})`])),
     },
     extend: {
-      borderRadius: {
-        pill: '8px',
-        input: '12px',
-        button: '14px',
-        card: '16px',
-        chip: '20px',
-        sheet: '24px',
-      },
+      borderRadius: radii,
       // Android selects a bundled weight by family name, not by fontWeight.
       fontFamily: {
         inter: 'Inter_400Regular',

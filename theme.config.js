@@ -40,4 +40,13 @@ const gradients = /** @type {const} */ ({
   blueFigure: ['#0D47A1', '#1976D2'],
 });
 
-module.exports = { palette, gradients };
+const radii = {
+  pill: '8px',
+  input: '12px',
+  button: '14px',
+  card: '16px',
+  chip: '20px',
+  sheet: '24px',
+};
+
+module.exports = { palette, gradients, radii };

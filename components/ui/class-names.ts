@@ -1,8 +1,13 @@
 import { clsx } from 'clsx';
 import type { ClassValue } from 'clsx';
-import { twMerge } from 'tailwind-merge';
+import { extendTailwindMerge } from 'tailwind-merge';
+import { radii } from '@/theme.config';
+
+const mergeTailwindClasses = extendTailwindMerge({
+  extend: { theme: { borderRadius: Object.keys(radii) } },
+});
 
 /** Joins class names. Where two set the same property, the later one wins. */
 export function mergeClassNames(...classNames: ClassValue[]): string {
-  return twMerge(clsx(classNames));
+  return mergeTailwindClasses(clsx(classNames));
 }
