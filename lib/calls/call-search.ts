@@ -15,7 +15,7 @@ export interface SearchTerm {
 const MAX_TERM_COUNT = 20;
 /** With fewer digits left after its prefix, a number such as 007 would match nearly every call. */
 const MIN_REWRITTEN_DIGIT_COUNT = 4;
-const NUMBER_TEXT = /^[\p{Nd}\p{Pd}+()./ ]+$/u;
+const NUMBER_TEXT = /^[\p{Nd}\p{Pd}+*#()./ ]+$/u;
 /** A number copied from a contacts app has invisible direction marks around it. */
 const SURROUNDING_FORMAT_CHARACTERS = /^\p{Cf}+|\p{Cf}+$/gu;
 
