@@ -52,10 +52,11 @@ export function SlidingCell({ index, style, ...viewProps }: SlidingCellProps): R
     const isSameItem = removedItemCount >= 0 && removedItemCount <= MAX_REMOVED_ITEM_COUNT;
     const distance = previousPosition.current.top - top;
     previousPosition.current = { index, top };
+    if (!isSameItem || distance === 0) return;
 
     scheduleOnUI(() => {
       'worklet';
-      if (!isSameItem || distance === 0 || remainingMs.get() === 0) return;
+      if (remainingMs.get() === 0) return;
       offsetY.set(offsetY.get() + distance);
       offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS }));
     });
