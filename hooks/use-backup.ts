@@ -30,10 +30,16 @@ interface BackupAction {
 
 export function useBackupAction(): BackupAction {
   const [progress, setProgress] = useState<number | null>(null);
+
+  // Ends at 1, because the screen stays visible behind the share sheet.
+  function showProgress(fraction: number): void {
+    setProgress(fraction < 1 ? fraction : null);
+  }
+
   const { runAction } = useAction(
     (runtime) => {
       setProgress(0);
-      return shareBackup(runtime, setProgress).finally(() => setProgress(null));
+      return shareBackup(runtime, showProgress).finally(() => setProgress(null));
     },
     { failureMessage: 'Backup failed — check storage' },
   );

@@ -8,7 +8,7 @@ import { useFormatter, useLocale } from '@/hooks/use-locale';
 import {
   BACKUP_INTERVAL_DAYS,
   formatBackupTime,
-  formatLastBackup,
+  formatBackupAge,
 } from '@/lib/backup/backup-status';
 import type { BackupStatus } from '@/lib/backup/backup-status';
 
@@ -31,7 +31,7 @@ export function BackupStatusCard({ status }: { status: BackupStatus }): ReactNod
         <StatusTile {...status} />
         <View className="flex-1 gap-0.5">
           <Text role="heading" variant="sheetTitle">
-            {formatLastBackup(lastBackup, today)}
+            {formatBackupAge(lastBackup, today)}
           </Text>
           {lastBackup && (
             <Text variant="chip" color="muted">

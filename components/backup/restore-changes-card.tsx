@@ -18,7 +18,7 @@ export function RestoreChangesCard({ summary }: { summary: RestoreSummary }): Re
       {summary.replacedCallCount > 0 && (
         <ListRow
           title={`Updates ${formatCount(summary.replacedCallCount, 'call')}`}
-          subtitle="Tracked on this phone, and never changed by you"
+          subtitle="Only calls that you never changed"
           leading={<Tile icon="sync" color="green" />}
         />
       )}

@@ -66,7 +66,8 @@ export function convertRecordToCall(record: CallRecord, tagsByRecordId: Map<stri
     id: record.id,
     phoneNumberE164: record.phoneNumberE164,
     rawNumber: record.rawNumber,
-    contactName: record.contactName,
+    // A blank name would hide the number, which the screens show only in place of null.
+    contactName: record.contactName?.trim() ? record.contactName : null,
     direction: record.direction,
     startedAt: record.startedAt,
     endedAt: record.endedAt,

@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/format/count';
 import { formatFullDate, formatShortDate } from '@/lib/format/date';
 import type { Formatter } from '@/lib/format/formatter';
 import type { Runtime } from '@/lib/runtime';
@@ -43,6 +44,14 @@ export function formatLastBackup(lastBackup: BackupTime | null, today: LocalDate
   if (lastBackup.date === today) return 'Last backup today';
   if (lastBackup.date === addLocalDays(today, -1)) return 'Last backup yesterday';
   return `Last backup ${formatShortDate(lastBackup.date, today)}`;
+}
+
+/** Like `formatLastBackup`, with `9 days ago` in place of a date. */
+export function formatBackupAge(lastBackup: BackupTime | null, today: LocalDate): string {
+  const dayCount = lastBackup ? (Date.parse(today) - Date.parse(lastBackup.date)) / DAY_MS : 0;
+  return dayCount > 1
+    ? `Last backup ${formatCount(dayCount, 'day')} ago`
+    : formatLastBackup(lastBackup, today);
 }
 
 /** `Tue, Mar 9, 2027 at 3:48 PM`. */

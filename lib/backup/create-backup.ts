@@ -17,11 +17,13 @@ export async function createBackup(
   return encodeBackup(backup, scaleProgress(onProgress, 0.85, 1));
 }
 
+/** `onProgress` reaches 1 before the share sheet opens. */
 export async function shareBackup(runtime: Runtime, onProgress?: ProgressListener): Promise<void> {
   const { repositories, clock, files } = runtime;
   const content = await createBackup(runtime, onProgress);
   const lastBackupAt = clock.getTimeMs();
   const uri = await files.writeFile(`Callworth backup ${getToday(clock)}.json`, content);
+  onProgress?.(1);
   // Android does not report whether the user chose a target, so a closed share sheet counts.
   await files.shareFile(uri, 'application/json');
   await repositories.settings.updateSettings({ lastBackupAt });

@@ -20,7 +20,7 @@ const versionSchema = z.object({ version: z.int().positive() });
 function createUnknownFormatError(): UserFacingError {
   return new UserFacingError(
     `file must be a JSON object with format "${BACKUP_FORMAT}"`,
-    'This file isn’t a Callworth backup. Look for a .json file named “Callworth backup” with a date.',
+    'This file isn’t a Callworth backup. Look for a .json file whose name starts with “Callworth backup”.',
   );
 }
 
@@ -34,7 +34,7 @@ function parseJson(text: string): unknown {
     if (!isPartOfBackup) throw createUnknownFormatError();
     throw new UserFacingError(
       'backup must be well-formed JSON',
-      'This backup is cut off or damaged. Copy or download it again, or choose an earlier one.',
+      'This backup is cut off or damaged: it isn’t valid JSON. Copy or download it again, or choose an earlier one.',
     );
   }
 }

@@ -14,14 +14,14 @@ async function readCalls(
   const { totalCount } = await callLists.getCallCounts();
   const records: CallRecord[] = [];
   let after: CallCursor | undefined;
-  while (true) {
+  for (let offset = 0; offset < totalCount; offset += BATCH_SIZE) {
+    if (offset > 0) await yieldToEventLoop();
     const page = await callLists.listCalls({}, { limit: BATCH_SIZE, after });
     records.push(...page.map(convertCallToRecord));
-    if (page.length < BATCH_SIZE) return records.reverse();
     after = page.at(-1);
-    onProgress(records.length / totalCount);
-    await yieldToEventLoop();
+    onProgress(Math.min(records.length / totalCount, 1));
   }
+  return records.reverse();
 }
 
 async function readCallImports({ backups }: Repositories): Promise<CallImportRecord[]> {

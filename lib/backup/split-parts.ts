@@ -16,7 +16,7 @@ function selectSplitParts(backup: Backup, calls: Call[]): Call[] {
  * call: the unsplit one, or a part of a different split. Adding them would bill the minutes twice.
  */
 export async function findDuplicatePartIds(
-  { backups }: Repositories,
+  repositories: Repositories,
   backup: Backup,
   newCalls: Call[],
   replacedCalls: Call[],
@@ -24,8 +24,11 @@ export async function findDuplicatePartIds(
   const replacedCallIds = new Set(replacedCalls.map((call) => call.id));
   const partIds = new Set<string>();
   for (const part of selectSplitParts(backup, newCalls)) {
-    const overlappingIds = await backups.listOverlappingCallIds(part);
-    if (overlappingIds.some((callId) => !replacedCallIds.has(callId))) partIds.add(part.id);
+    const overlappingCalls = await repositories.calls.listOverlappingCalls(part);
+    const isDuplicate = overlappingCalls.some(
+      (call) => call.phoneNumberE164 === part.phoneNumberE164 && !replacedCallIds.has(call.id),
+    );
+    if (isDuplicate) partIds.add(part.id);
   }
   return partIds;
 }

@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { mapInBatches } from '@/lib/batches';
 import type { ProgressListener } from '@/lib/batches';
 import type { Call } from '@/lib/calls/call';
@@ -19,7 +19,6 @@ import type { ExcludedContact } from '@/lib/settings/excluded-contact';
 import type { Settings } from '@/lib/settings/settings';
 import type { WorkHours } from '@/lib/settings/work-hours';
 import type { ClientNumber, Tag } from '@/lib/tags/tag';
-import { addLocalDays } from '@/lib/time/local-time';
 import type { CallImport } from '@/lib/tracking/call-import';
 
 /** The rows that a restore inserts or overwrites. */
@@ -39,8 +38,6 @@ export interface BackupRepository {
   /** Returns one page, ordered by `sourceKey`. */
   listCallImports(afterSourceKey: string, limit: number): Promise<CallImport[]>;
   listImportsInRanges(ranges: SourceKeyRange[]): Promise<ImportInRange[]>;
-  /** Returns the ids of the stored calls that have the number of `call` and share time with it. */
-  listOverlappingCallIds(call: Call): Promise<string[]>;
   /** Returns the `createdAt` of the call that was stored first, or null if there is none. */
   findFirstCallStoredAt(): Promise<number | null>;
   /** One transaction. `onProgress` covers building its statements, which precedes it. */
@@ -62,22 +59,6 @@ export function createBackupRepository({ orm, executeBatch }: Database): BackupR
     listCallImports: (afterSourceKey, limit) => selectImportPage(orm, afterSourceKey, limit),
 
     listImportsInRanges: (ranges) => selectImportsInRanges(orm, ranges),
-
-    async listOverlappingCallIds({ localDate, startedAt, endedAt, phoneNumberE164 }) {
-      const rows = await orm
-        .select({ id: callsTable.id })
-        .from(callsTable)
-        .where(
-          and(
-            // The date range is redundant, and lets SQLite use the index calls_by_date.
-            between(callsTable.localDate, addLocalDays(localDate, -1), addLocalDays(localDate, 1)),
-            lt(callsTable.startedAt, endedAt),
-            gt(callsTable.endedAt, startedAt),
-            sql`${callsTable.phoneNumberE164} is ${phoneNumberE164}`,
-          ),
-        );
-      return rows.map((row) => row.id);
-    },
 
     async findFirstCallStoredAt() {
       const [firstCall] = await orm

@@ -40,6 +40,10 @@ function generateText(maxLength: number) {
   return fc.string({ unit }).map((text) => [...text].slice(0, maxLength).join(''));
 }
 
+function generateName(maxLength: number) {
+  return generateText(maxLength).filter((name) => name.trim() !== '');
+}
+
 function generateId(prefix: string) {
   return fc.nat(7).map((index) => `${prefix}-${index}`);
 }
@@ -58,7 +62,7 @@ const tag = fc
         weight: 3,
         arbitrary: fc.constantFrom('Acme', 'ACME', 'Acme (client)', 'x'.repeat(39), 'x'.repeat(40)),
       },
-      { weight: 1, arbitrary: generateText(40).filter((name) => name.trim() !== '') },
+      { weight: 1, arbitrary: generateName(40) },
     ),
     kind: fc.constantFrom(...TAG_KINDS),
     colour: fc.constantFrom('#1565C0', '#7B1FA2'),
@@ -95,7 +99,7 @@ function generateCall(tags: Tag[]) {
     id: generateId('call'),
     phoneNumberE164: fc.option(phoneNumber),
     rawNumber: fc.oneof(fc.constant('2025550140'), generateText(20)),
-    contactName: fc.option(generateText(60)),
+    contactName: fc.option(generateName(60)),
     direction: fc.constantFrom(...CALL_DIRECTIONS),
     startedAt: fc.oneof(pooledTimeMs, anyTimeMs),
     durationSec: fc.oneof(fc.constant(60), fc.nat(100_000)),

@@ -15,12 +15,12 @@ import { phoneData } from '@/test/support/backup-arbitraries';
 import { listStoredCalls } from '@/test/support/create-test-phone';
 
 const SEED = 20270309;
-const RUN_COUNT = Number(process.env.BACKUP_PROPERTY_RUNS ?? 60);
+const CASE_COUNT = Number(process.env.BACKUP_CASE_COUNT ?? 60);
 
 /** Checks `assertProperty` for pairs of a phone that made a backup and a phone that restores it. */
 function checkPhonePairs(
   assertProperty: (file: BackupScenario, stored: BackupScenario) => Promise<void>,
-  numRuns = RUN_COUNT,
+  numRuns = CASE_COUNT,
 ) {
   return fc.assert(fc.asyncProperty(phoneData, phoneData, assertProperty), { seed: SEED, numRuns });
 }
@@ -55,7 +55,7 @@ test('a restore on an empty phone reproduces every column of every table', async
     expect(await dumpTables(newPhone.connection)).toEqual(await dumpTables(oldPhone.connection));
   });
 
-  await fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+  await fc.assert(property, { seed: SEED, numRuns: CASE_COUNT });
 });
 
 test('restoring twice equals restoring once', () =>
@@ -104,5 +104,5 @@ test('a failure at any statement of a restore leaves every table unchanged', () 
         expect(await dumpTables(connection)).toEqual(expectedTables);
       }
     },
-    Math.ceil(RUN_COUNT / 6),
+    Math.ceil(CASE_COUNT / 6),
   ));

@@ -1,5 +1,5 @@
 import { buildCall } from '@/dev/data/builders';
-import { formatLastBackup, getBackupStatus } from '@/lib/backup/backup-status';
+import { formatBackupAge, formatLastBackup, getBackupStatus } from '@/lib/backup/backup-status';
 import { DAY_MS } from '@/lib/time/local-time';
 import { createTestPhone } from '@/test/support/create-test-phone';
 
@@ -63,4 +63,11 @@ test.each([
   ['2026-12-31', 'Last backup Dec 31, 2026'],
 ])('formatLastBackup describes %s as "%s"', (date, expectedText) => {
   expect(formatLastBackup({ date, time: '12:00' }, '2027-03-09')).toBe(expectedText);
+});
+
+test.each([
+  ['2027-03-19', 'Last backup yesterday'],
+  ['2027-03-01', 'Last backup 19 days ago'],
+])('formatBackupAge describes %s as "%s"', (date, expectedText) => {
+  expect(formatBackupAge({ date, time: '12:00' }, '2027-03-20')).toBe(expectedText);
 });

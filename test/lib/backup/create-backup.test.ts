@@ -47,7 +47,9 @@ describe('createBackup', () => {
 
     await createBackup(runtime, (fraction) => fractions.push(fraction));
 
-    expect(fractions.map((fraction) => Math.round(fraction * 100))).toEqual([60, 85, 85, 100, 100]);
+    expect(fractions.map((fraction) => Math.round(fraction * 100))).toEqual([
+      60, 60, 85, 85, 100, 100,
+    ]);
   });
 
   test('is one snapshot when a tag is deleted between two pages of calls', async () => {
@@ -69,7 +71,7 @@ describe('createBackup', () => {
 
   test('refuses to exceed 100 MB', async () => {
     const calls = buildCalls(100, { contactName: 'x'.repeat(1_000_000) });
-    const { runtime, repositories } = await createBackupPhone();
+    const { runtime, repositories } = await createBackupPhone({ calls: buildCalls(100) });
     jest.spyOn(repositories.callLists, 'listCalls').mockResolvedValue(calls);
 
     await expect(createBackup(runtime)).rejects.toThrow('sizeBytes must be at most 100000000');

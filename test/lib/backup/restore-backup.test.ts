@@ -40,6 +40,15 @@ describe('the preview', () => {
   });
 });
 
+test('a blank contact name is restored as no name', async () => {
+  const { phone } = await restoreScenario({
+    file: { calls: [buildCall({ contactName: ' ' })] },
+    stored: {},
+  });
+
+  expect(await listStoredCalls(phone)).toMatchObject([{ contactName: null }]);
+});
+
 describe('tags and numbers', () => {
   test('a restored call gets the stored tag with the same name and kind', async () => {
     const { phone } = await restoreScenario({
