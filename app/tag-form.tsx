@@ -19,7 +19,7 @@ import { useTagUsages } from '@/hooks/use-tags';
 import { createNewTagValues, createStoredTagValues, findLastUsedRate } from '@/lib/tags/tag-form';
 
 function TagForm(options: TagFormOptions): ReactNode {
-  const { editedUsage, usages } = options;
+  const { initialValues, editedUsage, usages } = options;
   const { values, errors, isSaving, changeValues, submitForm, confirmDeletion } =
     useTagForm(options);
 
@@ -61,6 +61,7 @@ function TagForm(options: TagFormOptions): ReactNode {
         <ClientTermsCard
           values={values}
           rateError={errors.typedRate}
+          hasStoredRate={initialValues.typedRate !== ''}
           suggestedRate={editedUsage ? null : findLastUsedRate(usages)}
           onChange={changeValues}
         />

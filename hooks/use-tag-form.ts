@@ -76,7 +76,11 @@ export function useTagForm({ initialValues, editedUsage, usages }: TagFormOption
   function submitForm(): void {
     const hasErrors = Object.values(errors).some(Boolean);
     setShowsErrors(hasErrors);
-    if (hasErrors) return;
+    if (hasErrors) {
+      // The field can be scrolled out of view or under the keyboard.
+      showToast({ message: `Check the ${errors.name ? 'name' : 'hourly rate'}`, isError: true });
+      return;
+    }
 
     saveTag.runAction(undefined, ({ kind }) => {
       showToast({ message: `${TAG_KIND_LABELS[kind]} ${editedUsage ? 'saved' : 'added'}` });

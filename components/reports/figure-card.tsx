@@ -15,7 +15,7 @@ interface FigureCardProps {
   figures: Figure[];
   /** Already includes the system font scale. */
   fontSize: number;
-  className: string;
+  isStacked: boolean;
 }
 
 export function FigureCard({
@@ -24,13 +24,13 @@ export function FigureCard({
   gradient,
   figures,
   fontSize,
-  className,
+  isStacked,
 }: FigureCardProps): ReactNode {
   const colors = useColors();
   const figureTexts = figures.map(({ value, comparison }) => `${value}, ${comparison}`);
 
   return (
-    <View className={className}>
+    <View className={isStacked ? 'w-full' : 'flex-1'}>
       <View
         accessible
         aria-label={`${title}: ${figureTexts.join('. ')}`}
@@ -61,9 +61,7 @@ export function FigureCard({
           <View
             key={value}
             className={
-              figures.length > 1
-                ? 'flex-row flex-wrap items-center justify-between gap-x-3'
-                : 'gap-0.5'
+              isStacked ? 'flex-row flex-wrap items-center justify-between gap-x-3' : 'gap-0.5'
             }
           >
             <Text

@@ -42,16 +42,11 @@ export function FigureCards({ report }: { report: Report }): ReactNode {
   const { earnings, billedTime, callCount } = formatReportFigures(report, formatter, today);
   const hasEarnings = earnings.length > 0;
   const mainFigures = hasEarnings ? earnings : [callCount];
-  const { isStacked, fontSize } = calculateLayout(
-    [...mainFigures, billedTime],
-    rowWidth,
-    fontScale,
-  );
-  const layoutProps = { fontSize, className: isStacked ? 'w-full' : 'flex-1' };
+  const layout = calculateLayout([...mainFigures, billedTime], rowWidth, fontScale);
 
   return (
     <View
-      style={{ flexDirection: isStacked ? 'column' : 'row', gap: CARD_GAP }}
+      style={{ flexDirection: layout.isStacked ? 'column' : 'row', gap: CARD_GAP }}
       onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
     >
       <FigureCard
@@ -59,14 +54,14 @@ export function FigureCards({ report }: { report: Report }): ReactNode {
         icon={hasEarnings ? 'payments' : 'call'}
         gradient="greenFigure"
         figures={mainFigures}
-        {...layoutProps}
+        {...layout}
       />
       <FigureCard
         title="Billed time"
         icon="schedule"
         gradient="blueFigure"
         figures={[billedTime]}
-        {...layoutProps}
+        {...layout}
       />
     </View>
   );

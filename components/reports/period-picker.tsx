@@ -40,18 +40,13 @@ export function PeriodPicker({ selection, title, isLoading }: PeriodPickerProps)
           variant="plain"
           onPress={selection.selectPrevious}
         />
-        <View className="w-10 shrink-[100]">
+        <View className="flex-1 items-end">
           {isLoading && <ActivityIndicator aria-label="Loading" color={colors.primary} />}
         </View>
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="rowTitle"
-          className="shrink grow text-center"
-        >
+        <Text role="heading" aria-live="polite" variant="rowTitle" className="shrink text-center">
           {title}
         </Text>
-        <View className="w-10">
+        <View className="min-w-10 flex-1 items-end">
           {!selection.isCurrent && (
             <IconButton
               icon="today"

@@ -34,7 +34,7 @@ export function ReportView({ report }: { report: Report }): ReactNode {
         <PendingTimeBanner report={report} />
         <EmptyState
           icon="bar-chart"
-          title={`No billable calls in this ${unit}`}
+          title={`No billable calls for this ${unit}`}
           message={`Mark a call Billable and it adds up here, or choose another ${unit}.`}
         />
       </>

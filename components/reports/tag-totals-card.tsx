@@ -54,7 +54,7 @@ function TagTotalsRow({ totals, maxBilledSec, period }: TagTotalsRowProps): Reac
       className="min-h-12 justify-center gap-1.5 py-2 active:opacity-60"
     >
       <View className="flex-row flex-wrap items-center justify-end gap-x-2.5">
-        <View className="shrink grow basis-24 flex-row items-center gap-2">
+        <View className="max-w-full grow flex-row items-center gap-2">
           <View className="h-2 w-2 rounded-full" style={{ backgroundColor: colors[color] }} />
           <Text numberOfLines={1} className="shrink font-inter-semibold">
             {name}

@@ -27,6 +27,7 @@ const INCREMENT_SEGMENTS: Segment<RoundingMinutes | null>[] = [
 interface ClientTermsCardProps {
   values: TagFormValues;
   rateError?: string;
+  hasStoredRate: boolean;
   /** Offered while the rate is empty, and applied only when pressed. */
   suggestedRate: Money | null;
   onChange(changes: Partial<TagFormValues>): void;
@@ -35,6 +36,7 @@ interface ClientTermsCardProps {
 export function ClientTermsCard({
   values,
   rateError,
+  hasStoredRate,
   suggestedRate,
   onChange,
 }: ClientTermsCardProps): ReactNode {
@@ -64,7 +66,7 @@ export function ClientTermsCard({
           placeholder="Optional"
           keyboardType="decimal-pad"
           returnKeyType="done"
-          hint="Completed calls keep the terms they were completed with."
+          hint={hasStoredRate ? 'A new rate doesn’t change completed calls' : undefined}
           value={values.typedRate}
           error={rateError}
           onChangeText={(typedRate) => onChange({ typedRate })}

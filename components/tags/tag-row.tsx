@@ -34,8 +34,8 @@ export function TagRow({ usage, showsKind, showsMissingRate }: TagRowProps): Rea
       <Card className="flex-row items-center gap-3 py-3 pl-3.5 pr-3">
         <TagTile tag={tag} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <View className="shrink grow basis-32 gap-0.5">
-            <Text variant="rowTitle" numberOfLines={1}>
+          <View className="max-w-full grow gap-0.5">
+            <Text variant="rowTitle" numberOfLines={2}>
               {tag.name}
             </Text>
             <Text variant="caption" color="muted">

@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { getCurrency, isCurrencySign } from '@/lib/billing/currencies';
 import { getMinorUnitDigits } from '@/lib/billing/money';
 import type { Money } from '@/lib/billing/money';
+import { formatInteger } from '@/lib/format/count';
 import { extractDigits } from '@/lib/text';
 
 /** In major units. High enough for the rial and the dong; a year of calls stays below 2^53. */
-export const MAX_HOURLY_RATE = 999_999_999;
+const MAX_HOURLY_RATE = 999_999_999;
 
 /** 0 to 9 in the Arabic, Persian, Devanagari and Bengali scripts. */
 const NON_LATIN_DIGITS = [0x0660, 0x06f0, 0x0966, 0x09e6].flatMap((zeroCodePoint) =>
@@ -21,6 +22,7 @@ const PER_HOUR_SUFFIX = /(\/|per)\s*(h|hr|hour)$/i;
 const WHOLE_AMOUNT_MARK = /(\d)[.,/][-–—]+(?!\d)/;
 /** A currency sign, a number and a currency sign. A dot after a letter is part of the sign: `Rs.` */
 const RATE_PARTS = /^((?:[a-z]\.|[^\d.,])*)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/i;
+const NEGATIVE_NUMBER = /^\D*[-−–]\D*\d/;
 const CURRENCY_LIKE_SIGN = /\p{Sc}|^[A-Z]{3}$/u;
 
 const INTEGER_FORMATS = [
@@ -95,14 +97,14 @@ function parseNumber(numberText: string, currency: string, decimalSeparator: str
 
   const amountMinor = Number(extractDigits(integerText) + fractionText.padEnd(digitCount, '0'));
   if (amountMinor > MAX_HOURLY_RATE * 10 ** digitCount) {
-    return { error: `Enter at most ${MAX_HOURLY_RATE.toLocaleString('en-US')}` };
+    return { error: `Enter at most ${formatInteger(MAX_HOURLY_RATE)}` };
   }
   return { amountMinor };
 }
 
 function parseRate(text: string, currency: string, decimalSeparator: string): ParseResult {
   const amountText = text.replace(PER_HOUR_SUFFIX, '').replace(WHOLE_AMOUNT_MARK, '$1');
-  if (/^\D*[-−–]\D*\d/.test(amountText)) return { error: 'A rate can’t be negative' };
+  if (NEGATIVE_NUMBER.test(amountText)) return { error: 'A rate can’t be negative' };
 
   const [, prefix = '', numberText, suffix = ''] = RATE_PARTS.exec(amountText) ?? [];
   const unknownSign = [prefix.trim(), suffix.trim()].find(

@@ -1,3 +1,4 @@
+import { formatInteger } from '@/lib/format/count';
 import { formatTotalTime } from '@/lib/format/duration';
 import type { Formatter } from '@/lib/format/formatter';
 import type { Report } from '@/lib/reports/report';
@@ -33,7 +34,7 @@ export function formatComparison(
 
   const changePercent = Math.round((Math.abs(value - previousValue) * 100) / previousValue);
   if (changePercent === 0) return `Close to ${previousName}`;
-  return `${value > previousValue ? 'Up' : 'Down'} ${changePercent}% on ${previousName}`;
+  return `${value > previousValue ? 'Up' : 'Down'} ${formatInteger(changePercent)}% on ${previousName}`;
 }
 
 export function formatReportFigures(
@@ -61,7 +62,7 @@ export function formatReportFigures(
       comparison: formatComparison(totals.billedSec, previousTotals.billedSec, period, today),
     },
     callCount: {
-      value: totals.callCount.toLocaleString('en-US'),
+      value: formatInteger(totals.callCount),
       comparison: formatComparison(totals.callCount, previousTotals.callCount, period, today),
     },
   };

@@ -9,7 +9,7 @@ import type { Runtime } from '@/lib/runtime';
 import { findClient } from '@/lib/tags/tag';
 import type { Tag, TagKind } from '@/lib/tags/tag';
 import { yieldToEventLoop } from '@/lib/task-queue';
-import type { DateRange, LocalDate } from '@/lib/time/local-time';
+import type { LocalDate } from '@/lib/time/local-time';
 
 /** Of billable calls only. */
 export type ReportTotals = Omit<BillingTotals, 'durationSec'>;
