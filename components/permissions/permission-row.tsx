@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PermissionDetails } from '@/components/permissions/permission-details';
@@ -7,6 +8,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Tile } from '@/components/ui/tile';
 import { usePermissions } from '@/hooks/use-permissions';
 import type { PermissionName } from '@/lib/services';
+
+/** Large text widens the button. Beyond this width it moves below the title, which would break. */
+const MAX_INLINE_CONTROL_WIDTH = 84;
 
 interface PermissionControlProps {
   permission: PermissionDetails;
@@ -40,12 +44,24 @@ interface PermissionRowProps extends PermissionControlProps {
 }
 
 export function PermissionRow({ permission, subtitle, onRequest }: PermissionRowProps): ReactNode {
+  const [controlWidth, setControlWidth] = useState(0);
+  const isStacked = controlWidth > MAX_INLINE_CONTROL_WIDTH;
+
   return (
-    <ListRow
-      title={permission.title}
-      subtitle={subtitle}
-      leading={<Tile icon={permission.icon} color={permission.color} />}
-      control={<PermissionControl permission={permission} onRequest={onRequest} />}
-    />
+    <View className={isStacked ? 'items-end pb-2' : 'flex-row items-center gap-3'}>
+      <View className={isStacked ? 'self-stretch' : 'flex-1'}>
+        <ListRow
+          title={permission.title}
+          subtitle={subtitle}
+          leading={<Tile icon={permission.icon} color={permission.color} />}
+        />
+      </View>
+      <View
+        className="py-1"
+        onLayout={({ nativeEvent }) => setControlWidth(nativeEvent.layout.width)}
+      >
+        <PermissionControl permission={permission} onRequest={onRequest} />
+      </View>
+    </View>
   );
 }

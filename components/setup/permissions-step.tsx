@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { PERMISSION_DETAILS } from '@/components/permissions/permission-details';
 import { PermissionRow } from '@/components/permissions/permission-row';
 import { TrackingOffBanner } from '@/components/permissions/tracking-off-banner';
-import { StepHeading } from '@/components/setup/step-heading';
+import { SetupCard } from '@/components/setup/setup-card';
 import { Button } from '@/components/ui/button';
 import { DividedRows } from '@/components/ui/card';
 import { useSetupPermissions } from '@/hooks/use-setup';
@@ -12,22 +11,22 @@ export function PermissionsStep({ onContinue }: { onContinue(): void }): ReactNo
   const { isPhoneRefused, requestPermission } = useSetupPermissions();
 
   return (
-    <>
-      <StepHeading title="Let it see your calls" subtitle="You can skip any of these for now." />
-      <View>
-        <DividedRows>
-          {PERMISSION_DETAILS.map((permission) => (
-            <PermissionRow
-              key={permission.name}
-              permission={permission}
-              subtitle={permission.reason}
-              onRequest={requestPermission}
-            />
-          ))}
-        </DividedRows>
-      </View>
+    <SetupCard
+      title="Let it see your calls"
+      subtitle="You can skip any of these for now."
+      footer={<Button label="Continue" onPress={onContinue} />}
+    >
+      <DividedRows>
+        {PERMISSION_DETAILS.map((permission) => (
+          <PermissionRow
+            key={permission.name}
+            permission={permission}
+            subtitle={permission.reason}
+            onRequest={requestPermission}
+          />
+        ))}
+      </DividedRows>
       {isPhoneRefused && <TrackingOffBanner />}
-      <Button label="Continue" onPress={onContinue} />
-    </>
+    </SetupCard>
   );
 }

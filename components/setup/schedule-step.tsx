@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { TrackingOffBanner } from '@/components/permissions/tracking-off-banner';
 import { ChoiceRow } from '@/components/settings/choice-row';
 import { IMPORT_SEGMENTS } from '@/components/settings/import-calls-sheet';
 import { ReminderRow } from '@/components/settings/reminder-row';
-import { StepHeading } from '@/components/setup/step-heading';
+import { SetupCard } from '@/components/setup/setup-card';
 import { Button } from '@/components/ui/button';
 import { DividedRows } from '@/components/ui/card';
 import { Overlay } from '@/components/ui/overlay';
@@ -26,34 +25,33 @@ export function ScheduleStep(): ReactNode {
   const [isEditorOpen, setIsEditorOpen] = useState(false);
 
   return (
-    <>
-      <StepHeading
-        title="When do you work?"
-        subtitle="You’re only asked about calls in work hours."
-      />
-      <View>
-        <DividedRows>
-          <WorkHoursRow onPress={() => setIsEditorOpen(true)} />
-          <ReminderRow />
-          {canImportCalls && (
-            <ChoiceRow
-              title="Import earlier calls"
-              subtitle="From your phone’s call history"
-              leading={<Tile icon="history" color="teal" />}
-              segments={OPTIONAL_IMPORT_SEGMENTS}
-              value={importDayCount}
-              onChange={setImportDayCount}
-            />
-          )}
-        </DividedRows>
-      </View>
+    <SetupCard
+      title="When do you work?"
+      subtitle="You’re only asked about calls in work hours."
+      footer={
+        <Button label="Finish" isBusy={isFinishing} onPress={() => finishSetup(importDayCount)} />
+      }
+    >
+      <DividedRows>
+        <WorkHoursRow onPress={() => setIsEditorOpen(true)} />
+        <ReminderRow />
+        {canImportCalls && (
+          <ChoiceRow
+            title="Import earlier calls"
+            subtitle="From your phone’s call history"
+            leading={<Tile icon="history" color="teal" />}
+            segments={OPTIONAL_IMPORT_SEGMENTS}
+            value={importDayCount}
+            onChange={setImportDayCount}
+          />
+        )}
+      </DividedRows>
       {trackingStatus === 'off' && <TrackingOffBanner />}
-      <Button label="Finish" isBusy={isFinishing} onPress={() => finishSetup(importDayCount)} />
       {isEditorOpen && (
         <Overlay>
           <WorkHoursSheet onClose={() => setIsEditorOpen(false)} />
         </Overlay>
       )}
-    </>
+    </SetupCard>
   );
 }
