@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import type { Scenario } from '@/dev/data/scenario';
 import { createPermissionStatuses } from '@/dev/fakes/phone-state';
 import { placeCall } from '@/dev/fakes/place-call';
+import { createBackupText, createPickedFile } from '@/test/support/backup';
+import { buildWeek } from '@/test/support/build-week';
 import { listStoredCalls } from '@/test/support/create-test-phone';
 import {
   closeApp,
@@ -117,6 +119,23 @@ describe('schedule', () => {
 
     expect(screen.getByText('Mon–Fri, 9:00 AM – 5:00 PM')).toBeOnTheScreen();
     expect(screen.getByText(/^5:30 PM/)).toBeOnTheScreen();
+  });
+
+  test('starts from the work hours and reminder of a restored backup', async () => {
+    const backupText = await createBackupText({
+      workHours: buildWeek([2, 3, 4]),
+      settings: { reminderTime: '18:15' },
+    });
+    const { dialogs } = await renderApp({ isFirstRun: true });
+    dialogs.answers.files.push(createPickedFile(backupText));
+    await pressButton('Restore from a backup');
+    await pressButton('Restore');
+
+    await pressButton('Get started');
+    await pressButton('Continue');
+
+    expect(screen.getByText('Tue–Thu, 9:00 AM – 5:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText(/^6:15 PM/)).toBeOnTheScreen();
   });
 
   test('shows the edited work hours', async () => {

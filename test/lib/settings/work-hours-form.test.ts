@@ -4,7 +4,7 @@ import {
   findDayError,
   saveWorkHours,
 } from '@/lib/settings/work-hours-form';
-import { buildWeek } from '@/test/lib/settings/build-week';
+import { buildWeek } from '@/test/support/build-week';
 import { createTestPhone } from '@/test/support/create-test-phone';
 
 describe('findDayError', () => {

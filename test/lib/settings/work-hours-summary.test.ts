@@ -1,7 +1,7 @@
 import { createPhoneStore } from '@/dev/fakes/phone-state';
 import { createFormatter } from '@/lib/format/formatter';
 import { formatWorkHoursSummary } from '@/lib/settings/work-hours-summary';
-import { buildWeek } from '@/test/lib/settings/build-week';
+import { buildWeek } from '@/test/support/build-week';
 
 const { localeSettings } = createPhoneStore().getState();
 const formatter = createFormatter({ ...localeSettings, uses24HourClock: true }, 'US');
