@@ -13,7 +13,7 @@ export interface CallImport {
 // Source keys are stored in the database and in backups, so their format must not change.
 
 /** Uses the date, because Android renumbers `_ID` when it restores the call log. */
-export function createEntryKey(entry: CallLogEntry): string {
+export function createEntryKey(entry: Pick<CallLogEntry, 'at'>): string {
   return `entry:${entry.at}`;
 }
 
