@@ -33,3 +33,16 @@ export async function previewExport(
   const rows = await callLists.listBillingRows(createExportFilter(options));
   return { format, totals: calculateTotals(rows, roundingMinutes) };
 }
+
+/** Counts the pending calls that a workbook leaves out, and could include once they are decided. */
+export async function countOmittedPendingCalls(
+  { repositories }: Runtime,
+  { format, dateRange, statuses, tagIds, minDurationSec, completedOnly }: ExportOptions,
+): Promise<number> {
+  const includesPendingCalls = statuses.includes('pending') && !completedOnly;
+  if (format === 'pdf' || includesPendingCalls || !statuses.includes('billable')) return 0;
+  return repositories.callLists.countCalls(
+    { dateRange, statuses: ['pending'], tagIds, minDurationSec },
+    MAX_CALL_COUNTS.xlsx,
+  );
+}

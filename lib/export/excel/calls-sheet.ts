@@ -3,7 +3,7 @@ import type { RoundingMinutes } from '@/lib/billing/billing';
 import type { Money } from '@/lib/billing/money';
 import type { Call } from '@/lib/calls/call';
 import { DIRECTION_LABELS, STATUS_LABELS } from '@/lib/calls/call-labels';
-import { convertToCentiminutes, convertToMinutes } from '@/lib/export/decimal-minutes';
+import { convertToCentiminutes, convertToMinutes } from '@/lib/export/excel/decimal-minutes';
 import { DATE_STYLE, TIME_12_HOUR_STYLE, TIME_24_HOUR_STYLE } from '@/lib/export/excel/cell-styles';
 import {
   defineDecimalColumn,

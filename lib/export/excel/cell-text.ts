@@ -19,8 +19,10 @@ export function encodeCellText(text: string): string {
     .replace(ESCAPE_SEQUENCE_STARTS, ESCAPED_UNDERSCORE);
 }
 
-/** Estimates the width of the longest line in digits, the unit of a column's width. */
-export function measureCellText(text: string): number {
-  const lines = text.replace(WIDE_CHARACTERS, '00').split('\n');
-  return Math.max(...lines.map((line) => line.length));
+/** Estimates the width of each line in digits, the unit of a column's width. */
+export function measureLineWidths(text: string): number[] {
+  return text
+    .replace(WIDE_CHARACTERS, '00')
+    .split('\n')
+    .map((line) => line.length);
 }

@@ -1,67 +1,15 @@
 import type { AddWorksheetOptions, Row as WorksheetRow, Workbook } from 'exceljs';
 import { createHeaderStyle, createTotalStyle } from '@/lib/export/excel/cell-styles';
-import { encodeCellText, measureCellText } from '@/lib/export/excel/cell-text';
+import { createColumnWriter } from '@/lib/export/excel/column-writer';
 import type { SheetColumn } from '@/lib/export/excel/sheet-columns';
 
 const HEADER_HEIGHT_PT = 22;
-// Widths are in digits of the default font.
-const DATE_WIDTH = 9;
-const MAX_COLUMN_WIDTH = 50;
-/** Leaves room for the indent, the filter button and letters that are wider than a digit. */
-const COLUMN_PADDING = 4;
 
 export interface SheetWriter<Row> {
-  addRows(rows: Row[]): void;
-  addTotalRows(rows: Row[]): void;
+  addRow(row: Row): void;
+  addTotalRow(row: Row): void;
   /** Sets each column's width from the cells added so far. */
   fitColumns(): void;
-}
-
-interface ColumnWriter<Row> {
-  writeCell(worksheetRow: WorksheetRow, row: Row): void;
-  getWidth(): number;
-}
-
-/** Allows for thousands separators and 3 decimals. */
-function measureNumber(value: number): number {
-  const digitCount = value.toFixed(0).length;
-  return digitCount + Math.floor((digitCount - 1) / 3) + '.000'.length;
-}
-
-function createColumnWriter<Row>(column: SheetColumn<Row>, columnIndex: number): ColumnWriter<Row> {
-  // Most text repeats, so each distinct text is encoded and measured once.
-  const encodedTexts = new Map<string, string>();
-  let maxTextWidth = column.header.length;
-  let maxNumber = 0;
-  let hasDate = false;
-
-  function registerText(text: string): string {
-    const encodedText = encodeCellText(text);
-    encodedTexts.set(text, encodedText);
-    maxTextWidth = Math.max(maxTextWidth, measureCellText(text));
-    return encodedText;
-  }
-
-  return {
-    writeCell(worksheetRow, row) {
-      let value = column.getValue(row);
-      if (value === null || value === '') return;
-
-      if (typeof value === 'string') value = encodedTexts.get(value) ?? registerText(value);
-      else if (typeof value === 'number') maxNumber = Math.max(maxNumber, value);
-      else hasDate = true;
-
-      const cell = worksheetRow.getCell(columnIndex + 1);
-      cell.value = value;
-      // exceljs serializes each distinct style object, and copies a column's style for every cell.
-      cell.style = column.getStyle?.(row) ?? column.style;
-    },
-
-    getWidth() {
-      const valueWidth = hasDate ? DATE_WIDTH : measureNumber(maxNumber);
-      return Math.min(Math.max(maxTextWidth, valueWidth) + COLUMN_PADDING, MAX_COLUMN_WIDTH);
-    },
-  };
 }
 
 function createSheetOptions(orientation: 'portrait' | 'landscape'): Partial<AddWorksheetOptions> {
@@ -113,8 +61,8 @@ export function createSheetWriter<Row>(
   }
 
   return {
-    addRows: (rows) => rows.forEach(addRow),
-    addTotalRows: (rows) => rows.forEach(addTotalRow),
+    addRow,
+    addTotalRow,
     fitColumns() {
       columnWriters.forEach((columnWriter, index) => {
         worksheet.getColumn(index + 1).width = columnWriter.getWidth();

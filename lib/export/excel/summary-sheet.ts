@@ -1,5 +1,5 @@
 import type { Money } from '@/lib/billing/money';
-import { convertToHours, convertToMinutes } from '@/lib/export/decimal-minutes';
+import { convertToHours, convertToMinutes } from '@/lib/export/excel/decimal-minutes';
 import type { CallRow } from '@/lib/export/excel/calls-sheet';
 import { INTEGER_STYLE } from '@/lib/export/excel/cell-styles';
 import {

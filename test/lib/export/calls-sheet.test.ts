@@ -265,6 +265,17 @@ describe('layout', () => {
     expect(sheet.getColumn('D').width).toBe(expectedWidth);
   });
 
+  test.each([
+    ['one line', 'Renewal terms', undefined],
+    ['line breaks', 'one\n\nthree', 45],
+    ['a line that wraps', 'word '.repeat(30), 60],
+    ['more lines than Excel allows', 'a\n'.repeat(100), 409],
+  ])('fits a row to a note with %s', async (_, note, expectedHeight) => {
+    const sheet = await loadCallsSheet({ note });
+
+    expect(sheet.getRow(2).height).toBe(expectedHeight);
+  });
+
   test('fits a column to a large amount', async () => {
     const tags = [buildTag({ hourlyRateMinor: 999_999_900 })];
 
