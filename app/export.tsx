@@ -1,7 +1,32 @@
 import type { ReactNode } from 'react';
+import { DatesCard } from '@/components/export/dates-card';
+import { ExportFooter } from '@/components/export/export-footer';
+import { FiltersCard } from '@/components/export/filters-card';
+import { FormatCards } from '@/components/export/format-cards';
+import { PdfContentsCard } from '@/components/export/pdf-contents-card';
+import { QueryFallback } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { StackHeader } from '@/components/ui/screen-header';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useExportForm } from '@/hooks/use-export';
 
-export function ExportScreen(): ReactNode {
-  return <Screen header={<StackHeader title="Export" />}>{null}</Screen>;
+export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
+  const { form, query } = useExportForm(route.params?.dateRange);
+
+  return (
+    <Screen
+      header={<StackHeader title="Export" />}
+      footer={form && <ExportFooter options={form.options} />}
+    >
+      {form ? (
+        <>
+          <FormatCards {...form} />
+          <DatesCard {...form} />
+          {form.options.format === 'xlsx' ? <FiltersCard {...form} /> : <PdfContentsCard />}
+        </>
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
 }
