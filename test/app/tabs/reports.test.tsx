@@ -134,6 +134,15 @@ describe('links', () => {
 
     expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen();
   });
+
+  test('Export opens with the period’s dates', async () => {
+    await openReports([{}]);
+
+    await pressButton('Export');
+
+    expect(await screen.findByRole('button', { name: /Mar 7/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Mar 13/ })).toBeOnTheScreen();
+  });
 });
 
 describe('a write while another tab is open', () => {
