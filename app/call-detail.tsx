@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { CallDetailFooter } from '@/components/call-detail/call-detail-footer';
 import { CallMenu } from '@/components/call-detail/call-menu';
 import { CallSummaryCard } from '@/components/call-detail/call-summary-card';
+import { SelectedTagsField } from '@/components/call-detail/selected-tags-field';
 import { StatusSection } from '@/components/call-detail/status-section';
 import { TimesCard } from '@/components/call-detail/times-card';
 import { DeletedCallState } from '@/components/call-form/deleted-call-state';
 import { NoteField } from '@/components/call-form/note-field';
-import { TagFields } from '@/components/call-form/tag-fields';
 import { Card } from '@/components/ui/card';
 import { QueryFallback } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
@@ -27,6 +27,7 @@ interface CallEditorProps {
 
 function CallEditor({ storedCall, deleteCall }: CallEditorProps): ReactNode {
   const form = useCallDetailForm(storedCall);
+  const subtitle = storedCall.source === 'manual' ? 'Manual entry' : undefined;
   const hasFooter = form.hasChanges || !storedCall.completed;
 
   function handleDelete(): void {
@@ -41,14 +42,14 @@ function CallEditor({ storedCall, deleteCall }: CallEditorProps): ReactNode {
   );
   return (
     <Screen
-      header={<StackHeader title={TITLE} actions={menu} />}
+      header={<StackHeader title={TITLE} subtitle={subtitle} actions={menu} />}
       footer={hasFooter && <CallDetailFooter form={form} />}
     >
       <CallSummaryCard form={form} />
       <StatusSection form={form} />
       <TimesCard form={form} />
       <Card className="gap-3.5">
-        <TagFields form={form} />
+        <SelectedTagsField form={form} />
         <NoteField form={form} />
       </Card>
     </Screen>

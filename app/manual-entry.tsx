@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { BilledTimeField } from '@/components/call-form/billed-time-field';
+import { DirectionField } from '@/components/call-form/caller-fields';
 import { NoteField } from '@/components/call-form/note-field';
 import { TagFields } from '@/components/call-form/tag-fields';
 import { CallerCard } from '@/components/manual-entry/caller-card';
@@ -23,6 +24,10 @@ export function ManualEntryScreen(): ReactNode {
       <Card className="gap-3.5">
         <TagFields form={form} />
         <NoteField form={form} />
+        <DirectionField
+          value={form.call.direction}
+          onChange={(direction) => form.updateDraft({ direction })}
+        />
         {form.hasDuration && <BilledTimeField form={form} />}
       </Card>
     </Screen>

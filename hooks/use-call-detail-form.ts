@@ -74,7 +74,7 @@ export function useCallDetailForm(storedCall: Call): CallDetailForm {
     confirmAction(
       {
         title: 'Reopen at today’s terms?',
-        message: `This call was completed at ${completedBilling}. With today’s rate and increment it comes to ${reopenedBilling}.`,
+        message: `The rate or increment has changed.\n\nAs completed: ${completedBilling}\nOnce reopened: ${reopenedBilling}`,
         confirmLabel: 'Reopen call',
       },
       saveReopenedCall,

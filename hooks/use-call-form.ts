@@ -5,7 +5,7 @@ import { useSettings } from '@/hooks/use-settings';
 import { showToast } from '@/hooks/use-toast';
 import { previewBilling } from '@/lib/billing/billing';
 import type { Billing } from '@/lib/billing/billing';
-import { applyCallDraft, selectChangedFields } from '@/lib/call-editing/call-draft';
+import { applyCallDraft, selectChangedFields, toggleDraftTag } from '@/lib/call-editing/call-draft';
 import type { CallDraft } from '@/lib/call-editing/call-draft';
 import { createDraftSchema } from '@/lib/call-editing/call-schemas';
 import type { DraftErrors } from '@/lib/call-editing/call-schemas';
@@ -14,6 +14,7 @@ import { findNumberClients, getRememberOffer } from '@/lib/call-editing/number-c
 import type { RememberOffer } from '@/lib/call-editing/number-clients';
 import type { DraftSubmission } from '@/lib/call-editing/save-call-draft';
 import type { Call } from '@/lib/calls/call';
+import type { Tag } from '@/lib/tags/tag';
 
 /** The state that the Confirm sheet, Call detail and Manual entry have in common. */
 export interface CallForm {
@@ -25,6 +26,7 @@ export interface CallForm {
   hasChanges: boolean;
   rememberOffer: RememberOffer | null;
   updateDraft(fields: CallDraft): void;
+  toggleTag(tag: Tag): void;
   answerRememberOffer(isAccepted: boolean): void;
   /** Returns the changed fields, plus the `impliedFields` of the button that saves them. */
   createSubmission(impliedFields?: CallDraft): DraftSubmission;
@@ -32,7 +34,7 @@ export interface CallForm {
 
 /** An invalid field can be scrolled out of view when the user presses Save. */
 export function showInvalidFormToast(): void {
-  showToast({ message: 'Not saved — check the fields marked with an error', isError: true });
+  showToast({ message: 'Not saved — check the marked fields', isError: true });
 }
 
 /** Holds a draft over `baseCall`, which may change while the form is open. */
@@ -50,6 +52,12 @@ export function useCallForm(baseCall: Call): CallForm {
   );
   const rememberOffer = getRememberOffer(numberClients.data, changes.client, rememberAnswer);
 
+  function updateDraft(fields: CallDraft): void {
+    // An undone edit leaves the draft, or it would apply again once the stored call changes.
+    setDraft((previousDraft) => selectChangedFields(baseCall, { ...previousDraft, ...fields }));
+    setDraftUpdatedAt(clock.getTimeMs());
+  }
+
   return {
     draft,
     call,
@@ -57,11 +65,8 @@ export function useCallForm(baseCall: Call): CallForm {
     errors: findFieldErrors(createDraftSchema(draftUpdatedAt), changes),
     hasChanges: Object.keys(changes).length > 0,
     rememberOffer,
-    updateDraft(fields) {
-      // An undone edit leaves the draft, or it would apply again once the stored call changes.
-      setDraft((previousDraft) => selectChangedFields(baseCall, { ...previousDraft, ...fields }));
-      setDraftUpdatedAt(clock.getTimeMs());
-    },
+    updateDraft,
+    toggleTag: (tag) => updateDraft(toggleDraftTag(call.tags, tag)),
     answerRememberOffer: setRememberAnswer,
     createSubmission: (impliedFields) => ({
       draft: { ...changes, ...impliedFields },

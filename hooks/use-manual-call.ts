@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useAction } from '@/hooks/use-action';
 import type { Action } from '@/hooks/use-action';
-import { requestConfirmation } from '@/hooks/use-confirmation';
+import { confirmAction } from '@/hooks/use-confirmation';
 import { useFormatter, useLocale } from '@/hooks/use-locale';
 import { useRuntimeQuery } from '@/hooks/use-runtime-query';
 import {
@@ -19,24 +19,32 @@ export function useCallerDetails(phoneNumberE164: string | null): UseQueryResult
   );
 }
 
-function confirmOverlap(message: string): Promise<boolean> {
-  return requestConfirmation({
-    title: 'Add an overlapping call?',
-    message,
-    confirmLabel: 'Save anyway',
-    cancelLabel: 'Change time',
-  });
+function confirmOverlap(message: string, onConfirm: () => void): void {
+  confirmAction(
+    {
+      title: 'Add an overlapping call?',
+      message,
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Change time',
+    },
+    onConfirm,
+  );
 }
 
-/** Asks first if the call overlaps a stored call. The result is null if the user declines. */
-export function useSaveManualCall(): Action<ManualSubmission, Call | null> {
+/** Asks first if the call overlaps a stored call. */
+export function useSaveManualCall(): Action<ManualSubmission, Call> {
   const { today } = useLocale();
   const formatter = useFormatter();
+  const listOverlaps = useAction(listEntryOverlaps, { hasHaptic: false });
+  const saveCall = useAction(saveManualCall);
 
-  return useAction(async (runtime, submission) => {
-    const overlappingCalls = await listEntryOverlaps(runtime, submission.entry);
-    const message = formatOverlapMessage(overlappingCalls, today, formatter);
-    if (message !== null && !(await confirmOverlap(message))) return null;
-    return saveManualCall(runtime, submission);
-  });
+  return {
+    isPending: listOverlaps.isPending || saveCall.isPending,
+    runAction: (submission, onSuccess) =>
+      listOverlaps.runAction(submission.entry, (overlappingCalls) => {
+        const message = formatOverlapMessage(overlappingCalls, today, formatter);
+        if (message === null) saveCall.runAction(submission, onSuccess);
+        else confirmOverlap(message, () => saveCall.runAction(submission, onSuccess));
+      }),
+  };
 }

@@ -77,8 +77,7 @@ export function useManualEntryForm(): ManualEntryForm {
     const isEntryValid = createManualEntrySchema(phoneRegion, timeMs).safeParse(entry).success;
     if (!isEntryValid || hasFieldErrors(form.errors)) return showInvalidFormToast();
 
-    saveManualCall.runAction({ entry, ...form.createSubmission() }, (savedCall) => {
-      if (!savedCall) return;
+    saveManualCall.runAction({ entry, ...form.createSubmission() }, () => {
       showToast({ message: 'Call added to Pending' });
       closeScreen();
     });

@@ -20,11 +20,10 @@ export function CallSummaryCard({ form }: { form: CallForm }): ReactNode {
   const details = [
     call.contactName !== null && formatter.formatCallNumber(call),
     call.direction !== 'unknown' && DIRECTION_LABELS[call.direction],
-    call.source === 'manual' && 'Manual',
   ].filter(Boolean);
 
   return (
-    <Card className="gap-3.5">
+    <Card className="gap-3 py-3.5">
       <View className="flex-row items-center gap-3">
         <CallerTile call={call} size={52} />
         <View className="flex-1 gap-0.5">

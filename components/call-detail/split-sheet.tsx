@@ -55,6 +55,7 @@ export function SplitSheet({ call, onClose }: { call: Call; onClose(): void }): 
     >
       <MinutesField
         label="Split after"
+        selectTextOnFocus
         hint={`The whole call lasted ${formatBilledTime(call.durationSec)}.`}
         value={firstPartDuration}
         error={findInputError(schema, firstPartDuration)}

@@ -50,7 +50,7 @@ export function TimesCard({ form }: { form: CallForm }): ReactNode {
           onPress={() => setIsEditingDuration(true)}
         />
         {isDurationValid && isBillableOrPending(call) && (
-          <View className="py-2.5">
+          <View className="py-2">
             <BilledTimeField form={form} />
           </View>
         )}

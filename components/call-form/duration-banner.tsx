@@ -21,8 +21,8 @@ export function DurationBanner({ call, onEditDuration }: DurationBannerProps): R
           title={INCLUDES_RINGING_LABEL}
           message="Timed from when you dialed, not from when they answered."
           action={{
-            label: 'Correct',
-            accessibilityLabel: 'Correct the duration',
+            label: 'Adjust',
+            accessibilityLabel: 'Adjust the duration',
             onPress: onEditDuration,
           }}
         />

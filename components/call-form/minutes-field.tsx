@@ -8,7 +8,6 @@ export function MinutesField(props: TextFieldProps): ReactNode {
     <TextField
       keyboardType="number-pad"
       returnKeyType="done"
-      selectTextOnFocus
       trailing={<Text color="muted">minutes</Text>}
       {...props}
     />

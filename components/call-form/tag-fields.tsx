@@ -3,15 +3,9 @@ import { TagPicker } from '@/components/tags/tag-picker';
 import { Field } from '@/components/ui/field';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { CallForm } from '@/hooks/use-call-form';
-import { toggleDraftTag } from '@/lib/call-editing/call-draft';
-import type { Tag } from '@/lib/tags/tag';
 
 export function TagFields({ form }: { form: CallForm }): ReactNode {
-  const { call, rememberOffer } = form;
-
-  function toggleTag(tag: Tag): void {
-    form.updateDraft(toggleDraftTag(call.tags, tag));
-  }
+  const { call, rememberOffer, toggleTag } = form;
 
   return (
     <>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { DirectionField, NameField, NumberField } from '@/components/call-form/caller-fields';
+import { NameField, NumberField } from '@/components/call-form/caller-fields';
 import { ContactButton } from '@/components/manual-entry/contact-button';
 import { Card } from '@/components/ui/card';
 import type { ManualEntryForm } from '@/hooks/use-manual-entry-form';
@@ -25,10 +25,6 @@ export function CallerCard({ form }: { form: ManualEntryForm }): ReactNode {
         value={form.call.contactName ?? ''}
         error={form.errors.contactName}
         onChangeText={(contactName) => form.updateDraft({ contactName })}
-      />
-      <DirectionField
-        value={form.call.direction}
-        onChange={(direction) => form.updateDraft({ direction })}
       />
     </Card>
   );

@@ -17,7 +17,7 @@ const COMPLETED: CallOverrides = {
   ...BILLABLE,
   completed: true,
   completedRoundingMinutes: 15,
-  completedRateMinor: 28_000,
+  completedRateMinor: 25_000,
   completedCurrency: 'USD',
 };
 const UNCERTAIN: CallOverrides = { durationAccuracy: 'uncertain', note: 'duration uncertain' };
@@ -84,7 +84,7 @@ function defineDetailScreenshot(
   defineScreenshot(`call-detail-${name}`, createScenario(overrides), async (page) => {
     await pressElement(page, 'tab', 'All');
     await pressElement(page, 'button', /^Priya Raman/);
-    await page.getByRole('button', { name: 'New client' }).waitFor();
+    await page.getByRole('button', { name: 'Edit caller' }).waitFor();
     await performSteps?.(page);
   });
 }
@@ -142,6 +142,14 @@ defineDetailScreenshot('changed', BILLABLE, (page) =>
 );
 defineDetailScreenshot('invalid-end', BILLABLE, (page) => pickTime(page, /^End,/, '02:51'));
 defineDetailScreenshot('caller', BILLABLE, (page) => pressElement(page, 'button', 'Edit caller'));
+defineDetailScreenshot('tags', { tags: [] }, async (page) => {
+  await pressElement(page, 'button', 'Add tags');
+  await pressElement(page, 'checkbox', 'Acme');
+});
+defineDetailScreenshot('long-duration', BILLABLE, async (page) => {
+  await pickTime(page, /^Start,/, '02:10');
+  await pressElement(page, 'button', 'Save');
+});
 defineDetailScreenshot('menu', BILLABLE, (page) => pressElement(page, 'button', 'More actions'));
 defineDetailScreenshot('split', BILLABLE, async (page) => {
   await pressElement(page, 'button', 'More actions');

@@ -135,6 +135,15 @@ describe('editing', () => {
     expect(screen.getByRole('button', { name: 'Reset to 6 min' })).toBeOnTheScreen();
   });
 
+  test('removes a tag', async () => {
+    const { phone } = await openCall(BILLABLE);
+    await pressElement('checkbox', 'Acme');
+
+    await pressButton('Save');
+
+    expect(await listStoredCalls(phone)).toMatchObject([{ tags: [] }]);
+  });
+
   test('resets an override', async () => {
     const { phone } = await openCall({ ...BILLABLE, billedDurationSec: 1800 });
     await pressButton('Reset to 12 min');
@@ -237,7 +246,9 @@ describe('completion', () => {
   test('decides and completes a call with one save', async () => {
     const { phone } = await openCall();
     await pressElement('radio', 'Billable');
+    await pressButton('Add tags');
     await pressElement('checkbox', 'Acme');
+    await pressButton('Done');
 
     await pressButton('Save and complete');
 
