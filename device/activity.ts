@@ -5,6 +5,7 @@ import type { Activity } from '@/lib/services';
 
 export const activity: Activity = {
   hideSplashScreen: () => SplashScreen.hide(),
+  exitApp: () => BackHandler.exitApp(),
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   async setScreenCaptureBlocked(isBlocked) {

@@ -170,6 +170,8 @@ export interface Authenticator {
 /** The Android activity that hosts the screens. */
 export interface Activity {
   hideSplashScreen(): void;
+  /** Does what Back does on the app's first screen. */
+  exitApp(): void;
   /** Sets the color scheme of native views, such as the date picker. */
   setAppearance(appearance: Appearance): void;
   /** Blocks screenshots and the recent-apps preview. */

@@ -11,9 +11,12 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import type { AppLockState } from '@/hooks/use-app-lock';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { useRuntime } from '@/hooks/use-runtime';
 
 function UnlockCard({ hasUnlockFailed, requestUnlock }: AppLockState): ReactNode {
-  useBackHandler(true, requestUnlock);
+  const { activity } = useRuntime();
+  // Otherwise Back would close the covered sheet or screen.
+  useBackHandler(true, activity.exitApp);
   // The keyboard's suggestions would show what was being typed.
   useEffect(() => Keyboard.dismiss(), []);
 

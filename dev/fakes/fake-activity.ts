@@ -12,6 +12,7 @@ export function createFakeActivity(store: PhoneStore): FakeActivity {
 
   return {
     hideSplashScreen: () => undefined,
+    exitApp: () => store.setState({ appState: 'background' }),
     setAppearance: (appearance) => store.setState({ appearance }),
     setScreenCaptureBlocked: async (isBlocked) =>
       store.setState({ isScreenCaptureBlocked: isBlocked }),
