@@ -12,8 +12,8 @@ const WINDOW_METRICS = {
   insets: { top: 32, bottom: 16, left: 0, right: 0 },
 };
 
-/** The tab navigator sets its state once more, 32 ms after each transition. */
-const TAB_TRANSITION_TIMEOUT_MS = 70;
+/** The tab navigator sets its state once more after two chained timers, of 16 and 32 ms. */
+const TAB_TRANSITION_TIMEOUTS_MS = [20, 36];
 
 let queryNotificationCount = 0;
 notifyManager.setScheduler((notifyObservers) => {
@@ -36,8 +36,10 @@ export async function runStep(performStep: () => unknown) {
   } while (previousCount !== queryNotificationCount);
 }
 
-function waitForTabTransition() {
-  return runStep(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_TIMEOUT_MS)));
+async function waitForTabTransition() {
+  for (const timeoutMs of TAB_TRANSITION_TIMEOUTS_MS) {
+    await runStep(() => new Promise((resolve) => setTimeout(resolve, timeoutMs)));
+  }
 }
 
 /** Cold-starts the app on `phone`. */
