@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCallCounts } from '@/hooks/use-call-counts';
 import type { CallListControls } from '@/hooks/use-call-list-controls';
 import { CALL_TABS } from '@/lib/call-list/call-tabs';
+import { formatInteger } from '@/lib/format/count';
 
 /** Opens Review. It counts the pending calls, or else the billable calls left to complete. */
 function ReviewBadge(): ReactNode {
@@ -21,8 +22,8 @@ function ReviewBadge(): ReactNode {
 
   const hasPendingCalls = counts.pendingCount > 0;
   const label = hasPendingCalls
-    ? `${counts.pendingCount} pending`
-    : `${counts.reviewCount} to complete`;
+    ? `${formatInteger(counts.pendingCount)} pending`
+    : `${formatInteger(counts.reviewCount)} to complete`;
   const { fillClassName, color } = TONES[hasPendingCalls ? 'warning' : 'success'];
   return (
     <Pressable

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { useBulkAction } from '@/hooks/use-bulk-action';
 import type { CallSelection } from '@/hooks/use-call-selection';
 import { confirmAction } from '@/hooks/use-confirmation';
-import { formatCount } from '@/lib/format/count';
+import { formatCount, formatInteger } from '@/lib/format/count';
 
 interface SelectionHeaderProps {
   selection: CallSelection;
@@ -39,8 +39,14 @@ export function SelectionHeader({ selection, actions }: SelectionHeaderProps): R
           className="-ml-2"
           onPress={selection.clearSelection}
         />
-        <Text role="heading" aria-live="polite" variant="stackTitle" className="flex-1">
-          {`${selection.callIds.size} selected`}
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="stackTitle"
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {`${formatInteger(selection.callIds.size)} selected`}
         </Text>
         {actions}
         <IconButton

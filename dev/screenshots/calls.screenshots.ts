@@ -66,6 +66,11 @@ defineScreenshot('calls-empty-billable', { calls: [buildCall()] }, (page) =>
 defineScreenshot('calls-empty-not-billable', { calls: [buildCall()] }, (page) =>
   pressElement(page, 'tab', 'Not billable'),
 );
+defineScreenshot('calls-error', SAMPLE_DATA, async (page) => {
+  await page.getByRole('button', { name: /^Dana/ }).waitFor();
+  await page.evaluate(() => window.phone.store.setState({ shouldFailDatabaseReads: true }));
+  await pressElement(page, 'tab', 'All');
+});
 defineScreenshot('calls-tracking-off', { permissions: { phoneState: 'denied' } });
 defineScreenshot('calls-pending-banner', {
   ...SAMPLE_DATA,
@@ -105,4 +110,9 @@ defineScreenshot('calls-selection-skipped', SAMPLE_DATA, async (page) => {
 defineScreenshot('calls-selection-delete', SAMPLE_DATA, async (page) => {
   await selectTwoCalls(page);
   await pressElement(page, 'button', 'Delete selected calls');
+});
+
+defineScreenshot('calls-filtered', SAMPLE_DATA, async (page) => {
+  await pressElement(page, 'tab', 'Reports');
+  await pressElement(page, 'button', /^Acme,/);
 });

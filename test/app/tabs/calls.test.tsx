@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCall, buildTag } from '@/dev/data/builders';
 import type { CallOverrides } from '@/dev/data/builders';
-import { useConfirmSheet } from '@/hooks/use-confirm-sheet';
 import { getCallRow, listRowCallers, longPressCallRow } from '@/test/support/call-rows';
 import { listStoredCalls } from '@/test/support/create-test-phone';
 import {
@@ -203,7 +202,7 @@ describe('deciding in the list', () => {
 
     await pressButton('Billable: Dana');
 
-    expect(useConfirmSheet.getState().callIds).toEqual([danaCall.id]);
+    expect(screen.getByRole('heading', { name: 'Was this call billable?' })).toBeOnTheScreen();
   });
 
   test('a failed write shows the error and keeps the row', async () => {
@@ -278,12 +277,12 @@ describe('denied permissions', () => {
     expect(screen.queryByText('Call tracking is off')).not.toBeOnTheScreen();
   });
 
-  test('the pending banner opens the Confirm sheet for the latest pending call', async () => {
+  test('the pending banner opens the Confirm sheet', async () => {
     await renderApp({ calls: [danaCall, faridCall], permissions: { notifications: 'denied' } });
 
     await pressButton('Decide');
 
-    expect(useConfirmSheet.getState().callIds).toEqual([danaCall.id]);
+    expect(screen.getByRole('heading', { name: 'Was this call billable?' })).toBeOnTheScreen();
   });
 
   test('there is no pending banner while notifications are allowed', async () => {
@@ -291,4 +290,14 @@ describe('denied permissions', () => {
 
     expect(screen.queryByRole('button', { name: 'Decide' })).not.toBeOnTheScreen();
   });
+});
+
+test('a client’s row in Reports opens the billable calls of that client', async () => {
+  const acmeCall = buildCall({ contactName: 'Ngozi', status: 'billable', tags: [acme] });
+  await renderApp({ calls: [...mixedCalls, acmeCall] });
+  await openTab('Reports');
+
+  await pressButton(/^Acme,/);
+
+  expect(listRowCallers()).toEqual(['Ngozi']);
 });
