@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Tile } from '@/components/ui/tile';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBackupStatus } from '@/hooks/use-backup';
 import { useLocale } from '@/hooks/use-locale';
-import { formatLastBackup } from '@/lib/backup/backup-status';
+import { formatBackupStatus } from '@/lib/backup/backup-status';
 
 export function BackupSettingsRow(): ReactNode {
   const navigation = useAppNavigation();
@@ -15,9 +15,9 @@ export function BackupSettingsRow(): ReactNode {
   return (
     <ListRow
       title="Backup and restore"
-      subtitle={status && formatLastBackup(status.lastBackup, today)}
+      subtitle={status && formatBackupStatus(status, today)}
       leading={<Tile icon="settings-backup-restore" color="blue" />}
-      trailing={status?.isDue && <Badge label="Due" tone="warning" icon="warning-amber" />}
+      trailing={status?.isDue && <Icon name="warning" color="warning" />}
       onPress={() => navigation.navigate('Backup')}
     />
   );

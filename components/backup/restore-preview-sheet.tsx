@@ -40,7 +40,7 @@ export function RestorePreviewSheet({
       <View className="flex-row items-center gap-3">
         <Tile icon="description" color="slate" size={48} />
         <View className="flex-1 gap-0.5">
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {fileName}
           </Text>
           <Text variant="caption" color="muted">

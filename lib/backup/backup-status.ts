@@ -39,11 +39,16 @@ export async function getBackupStatus({ repositories, clock }: Runtime): Promise
 }
 
 /** `Last backup today`, `Last backup Mar 1` or `No backup yet`. */
-export function formatLastBackup(lastBackup: BackupTime | null, today: LocalDate): string {
+function formatLastBackup(lastBackup: BackupTime | null, today: LocalDate): string {
   if (lastBackup === null) return 'No backup yet';
   if (lastBackup.date === today) return 'Last backup today';
   if (lastBackup.date === addLocalDays(today, -1)) return 'Last backup yesterday';
   return `Last backup ${formatShortDate(lastBackup.date, today)}`;
+}
+
+/** `Last backup Mar 1`, or `Due · Last backup Jan 22`. */
+export function formatBackupStatus({ lastBackup, isDue }: BackupStatus, today: LocalDate): string {
+  return `${isDue ? 'Due · ' : ''}${formatLastBackup(lastBackup, today)}`;
 }
 
 /** Like `formatLastBackup`, with `9 days ago` in place of a date. */

@@ -2,6 +2,7 @@ import { mapInBatches } from '@/lib/batches';
 import type { ProgressListener } from '@/lib/batches';
 import type { BackupRepository } from '@/lib/db/backup-repository';
 import type { SourceKeyRange } from '@/lib/db/call-import-rows';
+import { createEntryKey } from '@/lib/tracking/call-import';
 import type { CallImport } from '@/lib/tracking/call-import';
 
 export interface ImportMatches {
@@ -17,8 +18,8 @@ function listKeyRanges({ sourceKey, callId, entryWindow }: CallImport): SourceKe
   if (entryWindow) {
     ranges.push({
       recordId: callId,
-      fromKey: `entry:${entryWindow.earliestEntryAt}`,
-      toKey: `entry:${entryWindow.latestEntryAt}`,
+      fromKey: createEntryKey({ at: entryWindow.earliestEntryAt }),
+      toKey: createEntryKey({ at: entryWindow.latestEntryAt }),
     });
   }
   return ranges;

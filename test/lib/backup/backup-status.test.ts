@@ -1,5 +1,5 @@
 import { buildCall } from '@/dev/data/builders';
-import { formatBackupAge, formatLastBackup, getBackupStatus } from '@/lib/backup/backup-status';
+import { formatBackupAge, formatBackupStatus, getBackupStatus } from '@/lib/backup/backup-status';
 import { DAY_MS } from '@/lib/time/local-time';
 import { createTestPhone } from '@/test/support/create-test-phone';
 
@@ -61,8 +61,10 @@ test.each([
   ['2027-03-08', 'Last backup yesterday'],
   ['2027-03-01', 'Last backup Mar 1'],
   ['2026-12-31', 'Last backup Dec 31, 2026'],
-])('formatLastBackup describes %s as "%s"', (date, expectedText) => {
-  expect(formatLastBackup({ date, time: '12:00' }, '2027-03-09')).toBe(expectedText);
+])('formatBackupStatus describes %s as "%s"', (date, expectedText) => {
+  const status = { lastBackup: { date, time: '12:00' }, isDue: false };
+
+  expect(formatBackupStatus(status, '2027-03-09')).toBe(expectedText);
 });
 
 test.each([
