@@ -11,7 +11,7 @@ export interface EntryWindow {
 }
 
 /** Android can deliver a broadcast this long after it creates the call. */
-const MAX_ENTRY_LEAD_MS = 60 * SECOND_MS;
+export const MAX_ENTRY_LEAD_MS = 60 * SECOND_MS;
 export const MAX_ENTRY_LAG_MS = 10 * SECOND_MS;
 
 /** `timeUntilIdleMs` counts from the first event, and is null for an interval with no idle event. */

@@ -16,6 +16,7 @@ import {
 import type { EntryWindow } from '@/lib/tracking/entry-window';
 import { createManualCallMatcher } from '@/lib/tracking/manual-call-matcher';
 import type { ManualCall } from '@/lib/tracking/manual-call-matcher';
+import { isEarlierCall, isReportedLate } from '@/lib/tracking/preceding-entry';
 import type { CallInterval } from '@/lib/tracking/reduce-phone-events';
 
 /** What the phone reports. */
@@ -91,6 +92,21 @@ function mergePrimaryEntry(
   };
 }
 
+function matchIntervals(
+  intervals: CallInterval[],
+  entries: CallLogEntry[],
+  region: string | null,
+): Map<EntryWindow, CallLogEntry> {
+  const entryWindows = intervals.map((interval) => interval.entryWindow);
+  const primaryEntries = matchPrimaryEntries(entryWindows, entries);
+  for (const interval of intervals) {
+    const entry = primaryEntries.get(interval.entryWindow);
+    if (entry && isEarlierCall(entry, interval, region))
+      primaryEntries.delete(interval.entryWindow);
+  }
+  return primaryEntries;
+}
+
 function meetsMinDuration(call: DetectedCall): boolean {
   return call.durationSec >= MIN_CALL_DURATION_SEC || isDurationUncertain(call);
 }
@@ -113,23 +129,26 @@ export function reconcileCalls(
     [...importedWindows, ...deferredWindows],
   );
 
-  const entryWindows = intervals.map((interval) => interval.entryWindow);
-  const newPrimaryEntries = matchPrimaryEntries(entryWindows, newEntries);
-  const importedPrimaryEntries = matchPrimaryEntries(entryWindows, importedEntries);
+  const newPrimaryEntries = matchIntervals(intervals, newEntries, region);
+  const importedPrimaryEntries = matchIntervals(intervals, importedEntries, region);
 
-  function isIntervalImported({ entryWindow }: CallInterval): boolean {
+  function isIntervalDuplicate(interval: CallInterval): boolean {
+    const { entryWindow } = interval;
     // When broadcasts are late, a sync can store a call from its entry before its events arrive.
     const importedEntry = importedPrimaryEntries.get(entryWindow);
     if (importedEntry && isDatedInWindow(importedEntry, entryWindow)) return true;
+    if (offhookEntries.some((entry) => isReportedLate(entry, interval, region))) return true;
     return importedKeys.has(createIntervalKey(entryWindow));
   }
 
   const intervalCalls = intervals.flatMap((interval) => {
     const primaryEntry = newPrimaryEntries.get(interval.entryWindow);
     if (primaryEntry) return mergePrimaryEntry(interval, primaryEntry, region);
-    return isIntervalImported(interval) ? [] : convertInterval(interval, region);
+    return isIntervalDuplicate(interval) ? [] : convertInterval(interval, region);
   });
-  const entryCalls = removePrimaryEntries(newEntries, entryWindows)
+  const primaryDates = new Set([...newPrimaryEntries.values()].map((entry) => entry.at));
+  const entryCalls = newEntries
+    .filter((entry) => !primaryDates.has(entry.at))
     .filter((entry) => entryRange.fromMs <= entry.at && entry.at <= entryRange.toMs)
     .map((entry) => convertEntry(entry, region));
 
