@@ -16,6 +16,8 @@ declare global {
   interface Window {
     /** Set by Playwright before the page loads. The page then has no panel and stores nothing. */
     initialScenario?: Scenario;
+    /** Set by the screen benchmark: the database that `initialScenario` is applied to. */
+    initialDatabaseBytes?: Promise<Uint8Array>;
     /** For Playwright and the browser's console. */
     phone: FakePhone;
   }
@@ -45,7 +47,7 @@ function exportDatabase(database: Database): Uint8Array {
 export async function startSimulator(scenario?: Scenario): Promise<Simulator> {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
   const snapshot = scenario ? undefined : await get<Snapshot>(STORAGE_KEY);
-  const database = new Database(snapshot?.databaseBytes);
+  const database = new Database(snapshot?.databaseBytes ?? (await window.initialDatabaseBytes));
   const sqlJsConnection = createSqlJsConnection(database);
   let shouldSave = window.initialScenario === undefined;
   let saveTimeout: number | undefined;
