@@ -22,18 +22,20 @@ function buildBulkInserts<Table extends SQLiteTable>(
   const columnList = Object.values(columns)
     .map((column) => column.name)
     .join(', ');
-  const valueList = fieldNames.map((_, index) => `value ->> ${index}`).join(', ');
+  const valueList = fieldNames.map((_, index) => `tuple ->> ${index}`).join(', ');
 
   const statements: Statement[] = [];
   for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
     const tuples = rows
       .slice(offset, offset + ROWS_PER_STATEMENT)
       .map((row) => fieldNames.map((fieldName) => row[fieldName]));
+    // Materializing parses each tuple once, not once per column.
     // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
     statements.push(
       orm.run(sql`insert into ${table} (${sql.raw(columnList)})
-        select ${sql.raw(valueList)} from json_each(${JSON.stringify(tuples)})
-        where true ${sql.raw(conflictClause)}`),
+        with tuples as materialized
+          (select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
+        select ${sql.raw(valueList)} from tuples where true ${sql.raw(conflictClause)}`),
     );
   }
   return statements;

@@ -48,15 +48,19 @@ export async function selectImportPage(
   });
 }
 
-export function selectImportsInRanges(
+export async function selectImportsInRanges(
   orm: Orm,
   ranges: SourceKeyRange[],
 ): Promise<ImportInRange[]> {
+  const bounds = ranges.map(({ fromKey, toKey }) => [fromKey, toKey]);
   // A cross join fixes the loop order, so each range is one search of the primary key.
-  return orm
-    .select({ recordId: sql<string | null>`value ->> 'recordId'`, sourceKey, callId })
-    .from(sql`json_each(${JSON.stringify(ranges)})`)
+  const rows = await orm
+    .select({ rangeIndex: sql<number>`key`, sourceKey, callId })
+    .from(sql`json_each(${JSON.stringify(bounds)})`)
     .crossJoin(callImportsTable)
-    .where(sql`${sourceKey} between value ->> 'fromKey' and value ->> 'toKey'`)
-    .execute();
+    .where(sql`${sourceKey} between value ->> 0 and value ->> 1`);
+  return rows.map(({ rangeIndex, ...storedImport }) => ({
+    ...storedImport,
+    recordId: ranges[rangeIndex]?.recordId ?? null,
+  }));
 }

@@ -1,4 +1,4 @@
-import { and, count, desc, sql } from 'drizzle-orm';
+import { and, count, desc, inArray, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { BillingInput } from '@/lib/billing/billing';
 import type { Call } from '@/lib/calls/call';
@@ -6,7 +6,9 @@ import type { CallFilter } from '@/lib/calls/call-filter';
 import { matchAnyValue } from '@/lib/db/bulk-sql';
 import { buildCallCondition } from '@/lib/db/call-filter-sql';
 import { attachTags, CALL_COLUMNS } from '@/lib/db/call-rows';
+import type { TaggedRow } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
+import { selectAsJson } from '@/lib/db/json-selection';
 import { callCountsTable, callsTable } from '@/lib/db/schema/calls';
 import { callTagsTable, tagCallCountsTable } from '@/lib/db/schema/tags';
 import type { LocalDate } from '@/lib/time/local-time';
@@ -51,11 +53,15 @@ export interface CallListRepository {
 }
 
 const { localDate, startedAt, id } = callsTable;
+const NEWEST_FIRST = [desc(localDate), desc(startedAt), desc(id)];
+const ROW_ID = sql`rowid`;
 
 /** Up to this many calls, sorting a tag's calls is quicker than finding them in date order. */
 const MAX_SORTED_CALL_COUNT = 3000;
 
-const BILLING_COLUMNS = {
+type BillingFields = Omit<BillingRow, 'tags'>;
+
+const BILLING_FIELDS: SQL<BillingFields> = selectAsJson({
   localDate,
   status: callsTable.status,
   durationSec: callsTable.durationSec,
@@ -63,11 +69,28 @@ const BILLING_COLUMNS = {
   completedRoundingMinutes: callsTable.completedRoundingMinutes,
   completedRateMinor: callsTable.completedRateMinor,
   completedCurrency: callsTable.completedCurrency,
-  tagIds: CALL_COLUMNS.tagIds,
-};
+});
+
+/** All matches as one value, which spares a report the cost of each result row. */
+const BILLING_ROWS = sql`json_group_array(
+  json_object('fields', ${BILLING_FIELDS}, 'tagIds', json(${CALL_COLUMNS.tagIds}))
+)`.mapWith((json: string): TaggedRow<BillingFields>[] => JSON.parse(json));
 
 function matchOlderCalls(cursor: CallCursor): SQL {
   return sql`(${localDate}, ${startedAt}, ${id}) < (${cursor.localDate}, ${cursor.startedAt}, ${cursor.id})`;
+}
+
+/**
+ * SQLite uses one upper bound per index, and prefers a date range's to the cursor's. Ending the
+ * range at the cursor keeps a page from scanning all the pages before it.
+ */
+function buildPageCondition(filter: CallFilter, after?: CallCursor): SQL | undefined {
+  if (!after) return buildCallCondition(filter);
+  const dateRange =
+    filter.dateRange && filter.dateRange.to > after.localDate
+      ? { from: filter.dateRange.from, to: after.localDate }
+      : filter.dateRange;
+  return and(matchOlderCalls(after), buildCallCondition({ ...filter, dateRange }));
 }
 
 function sumCallCounts(rows: { callCount: number }[]): number {
@@ -96,21 +119,27 @@ export function createCallListRepository({ orm }: Database): CallListRepository 
   return {
     async listCalls(filter, { limit, after }) {
       const rareTagCondition = await buildRareTagCondition(filter);
+      // Where SQLite has to sort the matches, the subquery keeps it from reading them in full.
+      const pageRowIds = orm
+        .select({ rowId: ROW_ID })
+        .from(callsTable)
+        .where(and(rareTagCondition, buildPageCondition(filter, after)))
+        .orderBy(...NEWEST_FIRST)
+        .limit(limit);
       const rows = await orm
         .select(CALL_COLUMNS)
         .from(callsTable)
-        .where(and(after && matchOlderCalls(after), rareTagCondition, buildCallCondition(filter)))
-        .orderBy(desc(localDate), desc(startedAt), desc(id))
-        .limit(limit);
+        .where(inArray(ROW_ID, pageRowIds))
+        .orderBy(...NEWEST_FIRST);
       return attachTags(orm, rows);
     },
 
     async listBillingRows(filter) {
-      const rows = await orm
-        .select(BILLING_COLUMNS)
+      const [result] = await orm
+        .select({ rows: BILLING_ROWS })
         .from(callsTable)
         .where(buildCallCondition(filter));
-      return attachTags(orm, rows);
+      return attachTags(orm, result?.rows ?? []);
     },
 
     async listCallIds(filter) {

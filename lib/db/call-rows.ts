@@ -3,33 +3,39 @@ import type { Call } from '@/lib/calls/call';
 import { createCallSearchKey } from '@/lib/calls/call-search';
 import { buildInserts, buildUpserts, matchAnyValue } from '@/lib/db/bulk-sql';
 import type { Orm, Statement } from '@/lib/db/database';
+import { selectAsJson } from '@/lib/db/json-selection';
 import { callsTable } from '@/lib/db/schema/calls';
 import { callTagsTable, tagsTable } from '@/lib/db/schema/tags';
 import { selectTags } from '@/lib/db/tag-rows';
 import type { Tag } from '@/lib/tags/tag';
 
+export interface TaggedRow<Fields> {
+  fields: Fields;
+  tagIds: string[];
+}
+
 const { searchKey, ...storedCallColumns } = getTableColumns(callsTable);
 
 /** A selection from `calls`. `attachTags` turns its rows into calls. */
 export const CALL_COLUMNS = {
-  ...storedCallColumns,
+  fields: selectAsJson(storedCallColumns),
   tagIds: sql`(select json_group_array(tag_id) from call_tags where call_id = calls.id)`.mapWith(
     (json: string): string[] => JSON.parse(json),
   ),
 };
 
-/** Replaces each row's `tagIds` with its tags, in the order of `selectTags`. */
-export async function attachTags<Row extends { tagIds: string[] }>(
+/** Returns each row's `fields` with its tags, in the order of `selectTags`. */
+export async function attachTags<Fields>(
   orm: Orm,
-  rows: Row[],
-): Promise<(Omit<Row, 'tagIds'> & { tags: Tag[] })[]> {
+  rows: TaggedRow<Fields>[],
+): Promise<(Fields & { tags: Tag[] })[]> {
   const usedTagIds = [...new Set(rows.flatMap((row) => row.tagIds))];
   const tags =
     usedTagIds.length > 0 ? await selectTags(orm, matchAnyValue(tagsTable.id, usedTagIds)) : [];
   const indexedTags = new Map(tags.map((tag, index) => [tag.id, { tag, index }]));
 
-  return rows.map(({ tagIds, ...row }) => ({
-    ...row,
+  return rows.map(({ fields, tagIds }) => ({
+    ...fields,
     tags: tagIds
       .flatMap((tagId) => indexedTags.get(tagId) ?? [])
       .sort((first, second) => first.index - second.index)

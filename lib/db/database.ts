@@ -30,10 +30,14 @@ interface QueryResult {
   rows: SqlValue[][];
 }
 
+/** Random ids spread a large write over more index pages than the default of 2,000 KiB holds. */
+const PAGE_CACHE_SIZE_KIB = 32_000;
+
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection, MIGRATION_SCRIPTS);
   // Enabled only now, because a migration that rebuilds a table would cascade its deletion.
   await connection.executeStatement('PRAGMA foreign_keys = ON', []);
+  await connection.executeStatement(`PRAGMA cache_size = -${PAGE_CACHE_SIZE_KIB}`, []);
 
   const queue = createTaskQueue();
   const writeListeners = new Set<WriteListener>();

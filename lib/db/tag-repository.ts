@@ -13,7 +13,7 @@ import {
   buildClientNumberUpserts,
   buildTagUpserts,
   selectTags,
-  TAG_COLUMNS,
+  TAG_SELECTION,
 } from '@/lib/db/tag-rows';
 import type { ClientNumber, Tag, TagUsage } from '@/lib/tags/tag';
 import { createNameKey } from '@/lib/text';
@@ -50,7 +50,7 @@ export function createTagRepository({ orm, executeBatch }: Database): TagReposit
   async function selectTagUsages(condition?: SQL): Promise<TagUsage[]> {
     return orm
       .select({
-        tag: TAG_COLUMNS,
+        tag: TAG_SELECTION,
         callCount: sql<number>`coalesce(${tagCallCountsTable.callCount}, 0)`,
         numberCount: orm.$count(clientNumbersTable, eq(clientNumbersTable.tagId, tagsTable.id)),
       })
@@ -103,7 +103,7 @@ export function createTagRepository({ orm, executeBatch }: Database): TagReposit
 
     async findClientsByNumber(phoneNumbersE164) {
       const rows = await orm
-        .select({ phoneNumberE164: clientNumbersTable.phoneNumberE164, client: TAG_COLUMNS })
+        .select({ phoneNumberE164: clientNumbersTable.phoneNumberE164, client: TAG_SELECTION })
         .from(clientNumbersTable)
         .innerJoin(tagsTable, eq(tagsTable.id, clientNumbersTable.tagId))
         .where(matchAnyValue(clientNumbersTable.phoneNumberE164, phoneNumbersE164));

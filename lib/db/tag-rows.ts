@@ -2,21 +2,22 @@ import { getTableColumns } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { buildUpserts } from '@/lib/db/bulk-sql';
 import type { Orm, Statement } from '@/lib/db/database';
+import { selectAsJson } from '@/lib/db/json-selection';
 import { clientNumbersTable, tagsTable } from '@/lib/db/schema/tags';
 import type { ClientNumber, Tag } from '@/lib/tags/tag';
 import { createNameKey } from '@/lib/text';
 
 const { nameKey, ...tagColumns } = getTableColumns(tagsTable);
-export const TAG_COLUMNS = tagColumns;
+export const TAG_SELECTION = selectAsJson(tagColumns);
 
 /** Orders by kind (clients, projects, services), then by name. */
-export function selectTags(orm: Orm, condition?: SQL): Promise<Tag[]> {
-  return orm
-    .select(TAG_COLUMNS)
+export async function selectTags(orm: Orm, condition?: SQL): Promise<Tag[]> {
+  const rows = await orm
+    .select({ tag: TAG_SELECTION })
     .from(tagsTable)
     .where(condition)
-    .orderBy(tagsTable.kind, nameKey)
-    .execute();
+    .orderBy(tagsTable.kind, nameKey);
+  return rows.map((row) => row.tag);
 }
 
 export function buildTagUpserts(orm: Orm, tags: Tag[]): Statement[] {
