@@ -63,6 +63,6 @@ export async function validateBackup(
     calls: await parseList('calls', callRecordSchema, onProgress),
     callImports: await parseList('callImports', callImportRecordSchema),
   };
-  validateReferences(backup);
+  await validateReferences(backup);
   return backup;
 }

@@ -1,6 +1,7 @@
 import type { Backup, CallRecord } from '@/lib/backup/backup-format';
 import { createDamagedBackupError } from '@/lib/backup/damaged-backup-error';
 import type { ListName } from '@/lib/backup/damaged-backup-error';
+import { processInBatches } from '@/lib/batches';
 import type { TagKind } from '@/lib/tags/tag';
 import { createNameKey } from '@/lib/text';
 
@@ -11,11 +12,14 @@ function checkRecords<Name extends ListName>(
   backup: Backup,
   listName: Name,
   findDefect: (record: Backup[Name][number]) => string | null,
-): void {
-  backup[listName].forEach((record, index) => {
-    const defect = findDefect(record);
-    if (defect !== null) throw createDamagedBackupError(defect, { listName, index });
-  });
+): Promise<void> {
+  return processInBatches<Backup[Name][number]>(backup[listName], (records, offset) =>
+    records.forEach((record, batchIndex) => {
+      const index = offset + batchIndex;
+      const defect = findDefect(record);
+      if (defect !== null) throw createDamagedBackupError(defect, { listName, index });
+    }),
+  );
 }
 
 function checkUniqueKeys<Name extends ListName>(
@@ -23,9 +27,9 @@ function checkUniqueKeys<Name extends ListName>(
   listName: Name,
   fieldName: string,
   getKey: (record: Backup[Name][number]) => string | number,
-): void {
+): Promise<void> {
   const keys = new Set<string | number>();
-  checkRecords(backup, listName, (record) => {
+  return checkRecords(backup, listName, (record) => {
     const key = getKey(record);
     if (keys.has(key)) return `has the same “${fieldName}” as an earlier one`;
     keys.add(key);
@@ -41,30 +45,30 @@ function findCallTagDefect({ tagIds }: CallRecord, tagKinds: Map<string, TagKind
 }
 
 /** Checks the rules that span records: the database's unique and foreign keys. */
-export function validateReferences(backup: Backup): void {
-  checkUniqueKeys(backup, 'workHours', 'weekday', (day) => day.weekday);
-  checkUniqueKeys(backup, 'tags', 'id', (tag) => tag.id);
-  checkUniqueKeys(backup, 'tags', 'name', (tag) => createNameKey(tag.name));
-  checkUniqueKeys(backup, 'clientNumbers', 'phoneNumberE164', (link) => link.phoneNumberE164);
-  checkUniqueKeys(backup, 'excludedContacts', 'id', (contact) => contact.id);
-  checkUniqueKeys(
+export async function validateReferences(backup: Backup): Promise<void> {
+  await checkUniqueKeys(backup, 'workHours', 'weekday', (day) => day.weekday);
+  await checkUniqueKeys(backup, 'tags', 'id', (tag) => tag.id);
+  await checkUniqueKeys(backup, 'tags', 'name', (tag) => createNameKey(tag.name));
+  await checkUniqueKeys(backup, 'clientNumbers', 'phoneNumberE164', (link) => link.phoneNumberE164);
+  await checkUniqueKeys(backup, 'excludedContacts', 'id', (contact) => contact.id);
+  await checkUniqueKeys(
     backup,
     'excludedContacts',
     'phoneNumberE164',
     (contact) => contact.phoneNumberE164,
   );
-  checkUniqueKeys(backup, 'calls', 'id', (call) => call.id);
-  checkUniqueKeys(backup, 'callImports', 'sourceKey', (callImport) => callImport.sourceKey);
+  await checkUniqueKeys(backup, 'calls', 'id', (call) => call.id);
+  await checkUniqueKeys(backup, 'callImports', 'sourceKey', (callImport) => callImport.sourceKey);
 
   const tagKinds = new Map(backup.tags.map((tag) => [tag.id, tag.kind]));
-  checkRecords(backup, 'calls', (call) => findCallTagDefect(call, tagKinds));
-  checkRecords(backup, 'clientNumbers', ({ tagId }) => {
+  await checkRecords(backup, 'calls', (call) => findCallTagDefect(call, tagKinds));
+  await checkRecords(backup, 'clientNumbers', ({ tagId }) => {
     if (!tagKinds.has(tagId)) return MISSING_TAG_DEFECT;
     return tagKinds.get(tagId) === 'client' ? null : 'is linked to a tag that isn’t a client';
   });
 
   const callIds = new Set(backup.calls.map((call) => call.id));
-  checkRecords(backup, 'callImports', ({ callId }) =>
+  await checkRecords(backup, 'callImports', ({ callId }) =>
     callId === null || callIds.has(callId) ? null : 'refers to a call that isn’t in the file',
   );
 }
