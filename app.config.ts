@@ -72,6 +72,7 @@ const config: ExpoConfig = {
     './plugins/with-native-theme',
     './plugins/with-offline-release',
     './plugins/with-release-signing',
+    './plugins/with-text-advances',
   ],
 };
 

@@ -202,3 +202,10 @@ test.each([
 ])('prebuild generates the icon %s', (relativePath) => {
   expect(existsSync(path.join(appDirectory, 'src/main/res', relativePath))).toBe(true);
 });
+
+test('text views break lines by glyph advances, as React Native measures them', () => {
+  const styles = readAppFile('src/main/res/values/styles.xml');
+
+  expect(styles).toContain('<item name="android:textViewStyle">@style/CallworthTextView</item>');
+  expect(styles).toMatch(/xmlns:tools=.*"android:useBoundsForWidth" tools:targetApi="35">false</s);
+});
