@@ -7,7 +7,11 @@ import { useRuntimeQuery } from '@/hooks/use-runtime-query';
 import { exportCalls } from '@/lib/export/export-calls';
 import { createDefaultExportOptions, createExportFilter } from '@/lib/export/export-options';
 import type { ExportOptions } from '@/lib/export/export-options';
-import { countOmittedPendingCalls, previewExport } from '@/lib/export/preview-export';
+import {
+  countOmittedBillableCalls,
+  countOmittedPendingCalls,
+  previewExport,
+} from '@/lib/export/preview-export';
 import type { ExportPreview } from '@/lib/export/preview-export';
 import { loadRememberedOptions } from '@/lib/export/remembered-options';
 import type { DateRange } from '@/lib/time/local-time';
@@ -50,6 +54,14 @@ export function useOmittedPendingCount(options: ExportOptions): UseQueryResult<n
   return useRuntimeQuery(
     ['omittedPendingCount', options],
     (runtime) => countOmittedPendingCalls(runtime, options),
+    { keepsPreviousData: true },
+  );
+}
+
+export function useOmittedBillableCount(options: ExportOptions): UseQueryResult<number> {
+  return useRuntimeQuery(
+    ['omittedBillableCount', options],
+    (runtime) => countOmittedBillableCalls(runtime, options),
     { keepsPreviousData: true },
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FilteredCallsWarning } from '@/components/export/filtered-calls-warning';
 import { PendingCallsWarning } from '@/components/export/pending-calls-warning';
 import { PreviewSummary } from '@/components/export/preview-summary';
 import { Button } from '@/components/ui/button';
@@ -14,6 +15,7 @@ export function ExportFooter({ options }: { options: ExportOptions }): ReactNode
 
   return (
     <>
+      <FilteredCallsWarning options={options} />
       <PendingCallsWarning options={options} />
       <View aria-live="polite" className="flex-row flex-wrap items-center justify-between gap-x-3">
         <PreviewSummary query={previewQuery} />

@@ -1,5 +1,6 @@
 import { calculateTotals } from '@/lib/billing/billing';
 import type { BillingTotals } from '@/lib/billing/billing';
+import type { CallFilter } from '@/lib/calls/call-filter';
 import { createExportFilter, MAX_CALL_COUNTS } from '@/lib/export/export-options';
 import type { ExportFormat, ExportOptions } from '@/lib/export/export-options';
 import type { Runtime } from '@/lib/runtime';
@@ -45,4 +46,22 @@ export async function countOmittedPendingCalls(
     { dateRange, statuses: ['pending'], tagIds, minDurationSec },
     MAX_CALL_COUNTS.xlsx,
   );
+}
+
+/** Counts the billable calls of the chosen dates and tags that the other filters leave out. */
+export async function countOmittedBillableCalls(
+  { repositories: { callLists } }: Runtime,
+  options: ExportOptions,
+): Promise<number> {
+  const { format, dateRange, statuses, tagIds } = options;
+  if (format === 'pdf') return 0;
+
+  function countBillableCalls(filter: CallFilter): Promise<number> {
+    return callLists.countCalls({ ...filter, statuses: ['billable'] }, MAX_CALL_COUNTS.xlsx);
+  }
+
+  const includedCount = statuses.includes('billable')
+    ? await countBillableCalls(createExportFilter(options))
+    : 0;
+  return (await countBillableCalls({ dateRange, tagIds })) - includedCount;
 }

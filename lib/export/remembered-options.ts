@@ -6,10 +6,12 @@ import type { Runtime } from '@/lib/runtime';
 const rememberedOptionsSchema = z.object({
   format: z.enum(EXPORT_FORMATS),
   statuses: statusesSchema,
+  minDurationSec: z.int().nonnegative(),
+  completedOnly: z.boolean(),
   includesAmounts: z.boolean(),
 });
 
-/** Only the options that cannot drop a billable call from the next invoice. */
+/** All but the dates and tags, which select one particular invoice. */
 export type RememberedOptions = z.infer<typeof rememberedOptionsSchema>;
 
 /** Returns null before the first export, and when the stored options are not valid. */
@@ -22,11 +24,7 @@ export async function loadRememberedOptions({
 
 export function rememberOptions(
   { repositories }: Runtime,
-  { format, statuses, includesAmounts }: ExportOptions,
+  { dateRange, tagIds, ...options }: ExportOptions,
 ): Promise<void> {
-  return repositories.exports.saveLastOptions({
-    format,
-    statuses: statuses.includes('billable') ? statuses : ['billable'],
-    includesAmounts,
-  });
+  return repositories.exports.saveLastOptions(options);
 }

@@ -161,7 +161,7 @@ describe('the options', () => {
     ['checkbox', 'Not billable', true],
     ['switch', 'Include rates and amounts', false],
     ['checkbox', 'Acme', false],
-    ['switch', 'Completed only', false],
+    ['switch', 'Completed only', true],
   ])(
     'after a press on the %s %j and an export, reopen with it checked: %s',
     async (role, name, checked) => {
@@ -231,4 +231,17 @@ test('a warning about pending calls leads to Review', async () => {
   await pressButton('2 pending calls left out. Review');
 
   expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen();
+});
+
+test('says how many billable calls a remembered filter leaves out', async () => {
+  await openExport({
+    calls: [buildCall({ status: 'billable' }), buildCall({ status: 'billable', completed: true })],
+  });
+  await pressElement('switch', 'Completed only');
+  await generateFile();
+  await pressButton('Back');
+
+  await pressButton(/Export data/);
+
+  expect(screen.getByText('Your filters leave out 1 billable call')).toBeOnTheScreen();
 });
