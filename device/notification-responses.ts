@@ -8,7 +8,7 @@ import { parseResponse } from '@/device/notification-identifiers';
 import type { NotificationResponse, Notifications } from '@/lib/services';
 
 /**
- * Listens for as long as the JavaScript runtime lives, which can span several activities. It keeps
+ * Listens for the lifetime of the JavaScript runtime, which can span several activities. It keeps
  * the last tap itself, because a later press on any action overwrites Expo's last response.
  */
 export function observeResponses(): Pick<Notifications, 'takeLastTap' | 'subscribeToResponses'> {

@@ -5,6 +5,7 @@ import { showErrorToast } from '@/hooks/use-toast';
 import type { Runtime } from '@/lib/runtime';
 
 export const SAVE_FAILURE_MESSAGE = 'Couldn’t save — check storage and try again';
+export const DELETE_FAILURE_MESSAGE = 'Couldn’t delete — check storage and try again';
 
 export interface Action<Input = void, Result = void> {
   /** `onSuccess` runs even if the component has unmounted, as a decided row has. */

@@ -9,11 +9,11 @@ import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { calculateBilling } from '@/lib/billing/billing';
 import type { CallDraft } from '@/lib/call-editing/call-draft';
 import { isDurationPlausible } from '@/lib/call-editing/call-times';
-import { hasFieldErrors } from '@/lib/call-editing/field-errors';
 import type { Call } from '@/lib/calls/call';
 import { reopenCall } from '@/lib/calls/call-transitions';
 import { formatBilling } from '@/lib/format/billing';
 import { formatTotalTime } from '@/lib/format/duration';
+import { hasFieldErrors } from '@/lib/validation';
 
 export interface CallDetailForm extends CallForm {
   isSaving: boolean;

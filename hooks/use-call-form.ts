@@ -9,12 +9,12 @@ import { applyCallDraft, selectChangedFields, toggleDraftTag } from '@/lib/call-
 import type { CallDraft } from '@/lib/call-editing/call-draft';
 import { createDraftSchema } from '@/lib/call-editing/call-schemas';
 import type { DraftErrors } from '@/lib/call-editing/call-schemas';
-import { findFieldErrors } from '@/lib/call-editing/field-errors';
 import { findNumberClients, getRememberOffer } from '@/lib/call-editing/number-clients';
 import type { RememberOffer } from '@/lib/call-editing/number-clients';
 import type { DraftSubmission } from '@/lib/call-editing/save-call-draft';
 import type { Call } from '@/lib/calls/call';
 import type { Tag } from '@/lib/tags/tag';
+import { findFieldErrors } from '@/lib/validation';
 
 /** The state that the Confirm sheet, Call detail and Manual entry have in common. */
 export interface CallForm {
@@ -54,8 +54,16 @@ export function useCallForm(baseCall: Call): CallForm {
 
   function updateDraft(fields: CallDraft): void {
     // An undone edit leaves the draft, or it would apply again once the stored call changes.
-    setDraft((previousDraft) => selectChangedFields(baseCall, { ...previousDraft, ...fields }));
+    setDraft((previousDraft) => ({
+      ...Object.fromEntries(Object.entries(previousDraft).filter(([name]) => !(name in fields))),
+      ...selectChangedFields(baseCall, fields),
+    }));
     setDraftUpdatedAt(clock.getTimeMs());
+  }
+
+  function toggleTag(tag: Tag): void {
+    if (tag.kind === 'client') setRememberAnswer(null);
+    updateDraft(toggleDraftTag(call.tags, tag));
   }
 
   return {
@@ -66,7 +74,7 @@ export function useCallForm(baseCall: Call): CallForm {
     hasChanges: Object.keys(changes).length > 0,
     rememberOffer,
     updateDraft,
-    toggleTag: (tag) => updateDraft(toggleDraftTag(call.tags, tag)),
+    toggleTag,
     answerRememberOffer: setRememberAnswer,
     createSubmission: (impliedFields) => ({
       draft: { ...changes, ...impliedFields },

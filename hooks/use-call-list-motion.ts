@@ -3,7 +3,7 @@ import { ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimate
 import type { SharedValue } from 'react-native-reanimated';
 import { useRequiredContext } from '@/hooks/use-required-context';
 
-/** Covers a row's exit, the write and the slide of the rows below. It also outlasts a double tap. */
+/** Covers a row's exit, the write and the slide of the rows below. It also is longer than the double-tap timeout. */
 const LIST_MOTION_DURATION_MS = 500;
 
 /** The interval after a decision, in which a list's rows move and take no taps. */

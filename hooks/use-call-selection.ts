@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useBackHandler } from '@/hooks/use-back-handler';
+import { useRuntime } from '@/hooks/use-runtime';
 
 const NO_CALL_IDS: ReadonlySet<string> = new Set();
 
@@ -23,6 +24,7 @@ function toggleMember(members: ReadonlySet<string>, member: string): ReadonlySet
 /** The selected calls of one screen. Back clears them while that screen is focused. */
 export function useCallSelection(): CallSelection {
   const [callIds, setCallIds] = useState(NO_CALL_IDS);
+  const { notifications } = useRuntime();
   const isFocused = useIsFocused();
   const isActive = callIds.size > 0;
 
@@ -39,6 +41,17 @@ export function useCallSelection(): CallSelection {
   }
 
   useBackHandler(isFocused && isActive, clearSelection);
+
+  // Otherwise a bulk action would overwrite a decision made on the call's prompt.
+  useEffect(
+    () =>
+      notifications.subscribeToResponses((response) => {
+        if (response.type === 'reminder_tap') return;
+        if (response.type === 'prompt_action' && response.action === 'later') return;
+        setCallIds((ids) => (ids.has(response.callId) ? toggleMember(ids, response.callId) : ids));
+      }),
+    [notifications],
+  );
 
   return { callIds, isActive, toggleCall, addCalls, clearSelection };
 }

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useAction } from '@/hooks/use-action';
+import { DELETE_FAILURE_MESSAGE, useAction } from '@/hooks/use-action';
 import type { Action } from '@/hooks/use-action';
 import { useRuntimeQuery } from '@/hooks/use-runtime-query';
 import { saveCallDraft } from '@/lib/call-editing/save-call-draft';
@@ -26,6 +26,6 @@ export function useSplitCall(callId: string): Action<SplitRequest> {
 
 export function useDeleteCall(callId: string): Action {
   return useAction((runtime) => deleteCall(runtime, callId), {
-    failureMessage: 'Couldn’t delete — check storage and try again',
+    failureMessage: DELETE_FAILURE_MESSAGE,
   });
 }

@@ -22,16 +22,17 @@ export function useClientSummary(tagId: string): UseQueryResult<ClientSummary | 
 export function useAddClientNumbers(client: Tag): Action<string[], { isAdded: boolean }> {
   const formatter = useFormatter();
 
-  function confirmMove(conflicts: NumberConflict[]): Promise<boolean> {
+  async function confirmMove(conflicts: NumberConflict[]): Promise<boolean> {
     const sentences = conflicts.map(
       (conflict) =>
         `${formatter.formatPhoneNumber(conflict.phoneNumberE164)} belongs to ${conflict.client.name}.`,
     );
-    return requestConfirmation({
+    const answer = await requestConfirmation({
       title: `Move ${conflicts.length === 1 ? 'this number' : 'these numbers'} to ${client.name}?`,
       message: `${sentences.join(' ')} Earlier calls keep their client.`,
       confirmLabel: 'Move',
     });
+    return answer === 'confirmed';
   }
 
   return useAction(async (runtime, phoneNumbersE164) => {

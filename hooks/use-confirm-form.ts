@@ -5,10 +5,10 @@ import type { CallForm } from '@/hooks/use-call-form';
 import { closeConfirmSheet, useConfirmSheet } from '@/hooks/use-confirm-sheet';
 import { showToast } from '@/hooks/use-toast';
 import type { CallDraft } from '@/lib/call-editing/call-draft';
-import { hasFieldErrors } from '@/lib/call-editing/field-errors';
 import type { Call, Decision } from '@/lib/calls/call';
 import { STATUS_LABELS } from '@/lib/calls/call-labels';
-import { isDurationUncertain, markDurationExact } from '@/lib/calls/call-transitions';
+import { markDurationExact, needsDurationCheck } from '@/lib/calls/call-transitions';
+import { hasFieldErrors } from '@/lib/validation';
 
 export interface ConfirmForm extends CallForm {
   decision: Decision;
@@ -25,7 +25,7 @@ export function useConfirmForm(storedCall: Call): ConfirmForm {
   const form = useCallForm(storedCall);
   const saveDraft = useSaveCallDraft(storedCall.id);
   const decision = form.call.status === 'not_billable' ? 'not_billable' : 'billable';
-  const isConfirmingDuration = decision === 'billable' && isDurationUncertain(form.call);
+  const isConfirmingDuration = needsDurationCheck(form.call, decision);
 
   function handleSaved(): void {
     // If the user closed the sheet during the write, it now shows the next call.

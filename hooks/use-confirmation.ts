@@ -8,27 +8,30 @@ export interface ConfirmationOptions {
   isDestructive?: boolean;
 }
 
+/** `dismissed` is Back or a tap outside, which chooses neither button. */
+export type ConfirmationAnswer = 'confirmed' | 'declined' | 'dismissed';
+
 interface ConfirmationRequest extends ConfirmationOptions {
-  onAnswer(isConfirmed: boolean): void;
+  onAnswer(answer: ConfirmationAnswer): void;
 }
 
 export const useConfirmation = create<{ request: ConfirmationRequest | null }>(() => ({
   request: null,
 }));
 
-export function answerConfirmation(isConfirmed: boolean): void {
+export function answerConfirmation(answer: ConfirmationAnswer): void {
   const { request } = useConfirmation.getState();
   useConfirmation.setState({ request: null });
-  request?.onAnswer(isConfirmed);
+  request?.onAnswer(answer);
 }
 
 function showConfirmation(request: ConfirmationRequest): void {
-  answerConfirmation(false);
+  answerConfirmation('dismissed');
   useConfirmation.setState({ request });
 }
 
 /** Shows the app's one confirm dialog, and resolves to the answer. */
-export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
+export function requestConfirmation(options: ConfirmationOptions): Promise<ConfirmationAnswer> {
   return new Promise((onAnswer) => showConfirmation({ ...options, onAnswer }));
 }
 
@@ -36,8 +39,8 @@ export function requestConfirmation(options: ConfirmationOptions): Promise<boole
 export function confirmAction(options: ConfirmationOptions, onConfirm: () => void): void {
   showConfirmation({
     ...options,
-    onAnswer(isConfirmed) {
-      if (isConfirmed) onConfirm();
+    onAnswer(answer) {
+      if (answer === 'confirmed') onConfirm();
     },
   });
 }

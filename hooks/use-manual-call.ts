@@ -6,11 +6,11 @@ import { useFormatter, useLocale } from '@/hooks/use-locale';
 import { useRuntimeQuery } from '@/hooks/use-runtime-query';
 import {
   findCallerDetails,
-  formatOverlapMessage,
   listEntryOverlaps,
   saveManualCall,
 } from '@/lib/call-editing/manual-call';
 import type { CallerDetails, ManualSubmission } from '@/lib/call-editing/manual-call';
+import { formatOverlapMessage } from '@/lib/call-editing/overlap-message';
 import type { Call } from '@/lib/calls/call';
 
 export function useCallerDetails(phoneNumberE164: string | null): UseQueryResult<CallerDetails> {

@@ -9,8 +9,6 @@ import { showToast } from '@/hooks/use-toast';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { durationMinutesSchema } from '@/lib/call-editing/call-schemas';
 import { formatEndTime, getStartTime } from '@/lib/call-editing/call-times';
-import { findFieldErrors, hasFieldErrors } from '@/lib/call-editing/field-errors';
-import type { FieldErrors } from '@/lib/call-editing/field-errors';
 import {
   createManualCall,
   createManualEntrySchema,
@@ -20,6 +18,8 @@ import type { ManualEntry } from '@/lib/call-editing/manual-call';
 import { normalizePhoneNumber } from '@/lib/calls/phone-number';
 import { getTimeMsInZone } from '@/lib/time/local-time';
 import type { LocalDate, LocalTime } from '@/lib/time/local-time';
+import { findFieldErrors, hasFieldErrors } from '@/lib/validation';
+import type { FieldErrors } from '@/lib/validation';
 
 export interface ManualEntryForm extends CallForm {
   entry: ManualEntry;

@@ -25,12 +25,12 @@ export function usePermissions(): PermissionStatuses {
 }
 
 async function offerSystemSettings(runtime: Runtime, name: PermissionName): Promise<void> {
-  const shouldOpenSettings = await requestConfirmation({
+  const answer = await requestConfirmation({
     title: 'Allow it in Android settings',
     message: `Android won’t ask again. Open Callworth’s settings and allow ${SYSTEM_SETTING_PATHS[name]}.`,
     confirmLabel: 'Open settings',
   });
-  if (shouldOpenSettings) await runtime.permissions.openAppSettings();
+  if (answer === 'confirmed') await runtime.permissions.openAppSettings();
 }
 
 /** Asks for a permission, or offers the system settings after a permanent denial. */

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useAction } from '@/hooks/use-action';
 import { confirmAction, requestConfirmation } from '@/hooks/use-confirmation';
+import type { ConfirmationAnswer } from '@/hooks/use-confirmation';
 import { useFormatter, useLocale } from '@/hooks/use-locale';
 import { useDeleteTag } from '@/hooks/use-tags';
 import { showToast } from '@/hooks/use-toast';
@@ -34,16 +35,16 @@ interface TagFormState {
   confirmDeletion(usage: TagUsage): void;
 }
 
-/** Resolves to false, without asking, unless a first rate can apply to completed calls. */
+/** Declines, without asking, unless a first rate can apply to completed calls. */
 async function offerRateBackfill(
   runtime: Runtime,
   changedTag: Tag,
   formatter: Formatter,
-): Promise<boolean> {
+): Promise<ConfirmationAnswer> {
   const hourlyRate = getClientRate(changedTag);
-  if (!hourlyRate) return false;
+  if (!hourlyRate) return 'declined';
   const callCount = await countCallsToBackfill(runtime, changedTag.id);
-  if (callCount === 0) return false;
+  if (callCount === 0) return 'declined';
 
   return requestConfirmation({
     title: `Apply ${formatter.formatRate(hourlyRate)} to ${formatCount(callCount, 'completed call')}?`,
@@ -66,8 +67,14 @@ export function useTagForm({ initialValues, editedUsage, usages }: TagFormOption
     if (!editedUsage) return createTag(runtime, changes);
 
     const { tag } = editedUsage;
-    const shouldBackfillRate = await offerRateBackfill(runtime, { ...tag, ...changes }, formatter);
-    return updateTag(runtime, { tagId: tag.id, changes, shouldBackfillRate });
+    const answer = await offerRateBackfill(runtime, { ...tag, ...changes }, formatter);
+    // The offer is made once, so nothing is saved until the user answers it.
+    if (answer === 'dismissed') return null;
+    return updateTag(runtime, {
+      tagId: tag.id,
+      changes,
+      shouldBackfillRate: answer === 'confirmed',
+    });
   });
 
   const otherUsages = usages.filter((usage) => usage !== editedUsage);
@@ -82,8 +89,9 @@ export function useTagForm({ initialValues, editedUsage, usages }: TagFormOption
       return;
     }
 
-    saveTag.runAction(undefined, ({ kind }) => {
-      showToast({ message: `${TAG_KIND_LABELS[kind]} ${editedUsage ? 'saved' : 'added'}` });
+    saveTag.runAction(undefined, (tag) => {
+      if (!tag) return;
+      showToast({ message: `${TAG_KIND_LABELS[tag.kind]} ${editedUsage ? 'saved' : 'added'}` });
       closeScreen();
     });
   }

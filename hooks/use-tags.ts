@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useAction } from '@/hooks/use-action';
+import { DELETE_FAILURE_MESSAGE, useAction } from '@/hooks/use-action';
 import type { Action } from '@/hooks/use-action';
 import { useRuntimeQuery } from '@/hooks/use-runtime-query';
 import { createTag } from '@/lib/tags/create-tag';
@@ -19,5 +19,5 @@ export function useCreateTag(): Action<NewTag, Tag> {
 }
 
 export function useDeleteTag(): Action<string> {
-  return useAction(deleteTag, { failureMessage: 'Couldn’t delete — check storage and try again' });
+  return useAction(deleteTag, { failureMessage: DELETE_FAILURE_MESSAGE });
 }

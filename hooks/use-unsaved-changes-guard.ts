@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { StackActions, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { confirmDiscard } from '@/hooks/use-confirmation';
@@ -6,6 +6,7 @@ import { confirmDiscard } from '@/hooks/use-confirmation';
 /** Asks before the user leaves a changed form. `closeScreen` leaves without asking, after a save. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { closeScreen(): void } {
   const navigation = useAppNavigation();
+  const route = useRoute();
   const isClosing = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
@@ -16,7 +17,12 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): { closeScree
   return {
     closeScreen() {
       isClosing.current = true;
-      navigation.goBack();
+      // Names the route, because a reminder tap may have opened Review above this screen.
+      navigation.dispatch({
+        ...StackActions.pop(),
+        source: route.key,
+        target: navigation.getState().key,
+      });
     },
   };
 }

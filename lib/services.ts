@@ -78,7 +78,7 @@ export interface Notifications {
   cancelReminder(): Promise<void>;
   /** Returns the last tap on a notification's body, such as one that launched the app, once. */
   takeLastTap(): NotificationResponse | null;
-  /** By the time `listener` hears of a tap, `takeLastTap` returns it. */
+  /** By the time `listener` is called for a tap, `takeLastTap` returns it. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
 }
 

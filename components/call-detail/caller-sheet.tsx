@@ -6,8 +6,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { useLocale } from '@/hooks/use-locale';
 import type { CallDraft } from '@/lib/call-editing/call-draft';
 import { createCallerSchema, getCallerInput } from '@/lib/call-editing/caller-input';
-import { findFieldErrors } from '@/lib/call-editing/field-errors';
 import type { Call } from '@/lib/calls/call';
+import { findFieldErrors } from '@/lib/validation';
 
 interface CallerSheetProps {
   call: Call;

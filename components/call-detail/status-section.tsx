@@ -10,7 +10,7 @@ import type { CallDetailForm } from '@/hooks/use-call-detail-form';
 import type { CallDraft } from '@/lib/call-editing/call-draft';
 import type { Decision, SuppressReason } from '@/lib/calls/call';
 import { STATUS_LABELS, SUPPRESS_REASON_LABELS } from '@/lib/calls/call-labels';
-import { isDurationUncertain } from '@/lib/calls/call-transitions';
+import { needsDurationCheck } from '@/lib/calls/call-transitions';
 
 const STATUS_SEGMENTS = (['pending', 'billable', 'not_billable'] as const).map((value) => ({
   value,
@@ -34,7 +34,7 @@ export function StatusSection({ form }: { form: CallDetailForm }): ReactNode {
   const { call } = form;
 
   function changeStatus(status: Decision | 'pending'): void {
-    if (status === 'billable' && isDurationUncertain(call)) setDurationCheck({ shouldBill: true });
+    if (needsDurationCheck(call, status)) setDurationCheck({ shouldBill: true });
     else form.updateDraft({ status });
   }
 

@@ -15,7 +15,7 @@ import { useRuntime } from '@/hooks/use-runtime';
 
 function UnlockCard({ hasUnlockFailed, requestUnlock }: AppLockState): ReactNode {
   const { activity } = useRuntime();
-  // Otherwise Back would close the covered sheet or screen.
+  // Otherwise the navigator would close the covered screen.
   useBackHandler(true, activity.exitApp);
   // The keyboard's suggestions would show what was being typed.
   useEffect(() => Keyboard.dismiss(), []);

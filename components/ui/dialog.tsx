@@ -36,15 +36,15 @@ export function Dialog({ title, onDismiss, buttons, children }: DialogProps): Re
   );
 }
 
-function cancelConfirmation(): void {
-  answerConfirmation(false);
+function dismissConfirmation(): void {
+  answerConfirmation('dismissed');
 }
 
 /** Shows what `confirmAction` and `requestConfirmation` ask. The root mounts it once. */
 export function ConfirmationHost(): ReactNode {
   const { request } = useConfirmation();
-  useBackHandler(request !== null, cancelConfirmation);
-  useEffect(() => cancelConfirmation, []);
+  useBackHandler(request !== null, dismissConfirmation);
+  useEffect(() => dismissConfirmation, []);
 
   if (!request) return null;
   const buttons = (
@@ -54,20 +54,20 @@ export function ConfirmationHost(): ReactNode {
         variant="outline"
         size="medium"
         className="grow"
-        onPress={cancelConfirmation}
+        onPress={() => answerConfirmation('declined')}
       />
       <Button
         label={request.confirmLabel}
         variant={request.isDestructive ? 'destructive' : 'primary'}
         size="medium"
         className="grow"
-        onPress={() => answerConfirmation(true)}
+        onPress={() => answerConfirmation('confirmed')}
       />
     </>
   );
   return (
     <Overlay>
-      <Dialog title={request.title} onDismiss={cancelConfirmation} buttons={buttons}>
+      <Dialog title={request.title} onDismiss={dismissConfirmation} buttons={buttons}>
         <Text color="muted">{request.message}</Text>
       </Dialog>
     </Overlay>

@@ -25,7 +25,8 @@ export async function storeSeedData(repositories: Repositories, seedData: SeedDa
   const tagsById = new Map(allTags.map((tag) => [tag.id, tag]));
 
   await repositories.tags.saveTags([...tagsById.values()]);
-  await repositories.calls.saveCalls(calls, clientNumbers);
+  await repositories.tags.saveClientNumbers(clientNumbers);
+  await repositories.calls.saveCalls(calls);
   await repositories.settings.addExcludedContacts(excludedContacts);
   if (Object.keys(settings).length > 0) await repositories.settings.updateSettings(settings);
 }

@@ -1,9 +1,10 @@
 import { buildTag } from '@/dev/data/builders';
 import type { Scenario } from '@/dev/data/scenario';
 import { SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
-import { addTag, reopenCall } from '@/lib/calls/call-transitions';
+import { reopenCall } from '@/lib/calls/call-transitions';
 import { suggestTagColour } from '@/lib/tags/create-tag';
 import type { Tag } from '@/lib/tags/tag';
+import { addTag } from '@/lib/tags/tag-selection';
 
 /** Returns the sample data with changed tags. Its calls are reopened, so they use the new terms. */
 function changeSampleTags(changesByTagId: Record<string, Partial<Tag>>): Scenario {

@@ -1,5 +1,5 @@
 import type { CallRecord, TagRecord } from '@/lib/backup/backup-format';
-import { getClientRate } from '@/lib/billing/billing';
+import { getClientRate, getStoredTerms } from '@/lib/billing/billing';
 import type { Call } from '@/lib/calls/call';
 import type { Tag } from '@/lib/tags/tag';
 import { getLocalDate } from '@/lib/time/local-time';
@@ -25,15 +25,6 @@ export function convertRecordToTag({ hourlyRate, ...fields }: TagRecord): Tag {
   };
 }
 
-function getCompletedTerms(call: Call): CallRecord['completedTerms'] {
-  const { completedRateMinor: amountMinor, completedCurrency: currency } = call;
-  if (call.completedRoundingMinutes === null) return null;
-  return {
-    roundingMinutes: call.completedRoundingMinutes,
-    hourlyRate: amountMinor === null || currency === null ? null : { amountMinor, currency },
-  };
-}
-
 export function convertCallToRecord(call: Call): CallRecord {
   return {
     id: call.id,
@@ -49,7 +40,7 @@ export function convertCallToRecord(call: Call): CallRecord {
     billedDurationSec: call.billedDurationSec,
     status: call.status,
     suppressReason: call.suppressReason,
-    completedTerms: getCompletedTerms(call),
+    completedTerms: getStoredTerms(call),
     source: call.source,
     note: call.note,
     tagIds: call.tags.map((tag) => tag.id).sort(),

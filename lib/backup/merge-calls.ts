@@ -1,5 +1,6 @@
 import type { Backup, CallImportRecord, CallRecord } from '@/lib/backup/backup-format';
 import { convertCallToRecord, convertRecordToCall } from '@/lib/backup/backup-records';
+import { findStoredEquivalent } from '@/lib/backup/manual-calls';
 import { mapInBatches, scaleProgress } from '@/lib/batches';
 import type { ProgressListener } from '@/lib/batches';
 import { matchImports } from '@/lib/backup/match-imports';
@@ -7,6 +8,9 @@ import { findDuplicatePartIds } from '@/lib/backup/split-parts';
 import type { Call } from '@/lib/calls/call';
 import type { Repositories } from '@/lib/db/repositories';
 import type { Tag } from '@/lib/tags/tag';
+import { findClient } from '@/lib/tags/tag';
+import { addTag } from '@/lib/tags/tag-selection';
+import { createDeletionKey } from '@/lib/tracking/call-import';
 
 export interface CallMerge {
   addedCalls: Call[];
@@ -29,7 +33,24 @@ function shouldReplaceCall(storedCall: Call, fileCall: Call): boolean {
   );
 }
 
-/** Matches each call of the file by id, else by `sourceKey`. It reads only the matching rows. */
+/** A call tracked from events alone has no caller, so it keeps the stored one and that client. */
+function keepStoredCaller(storedCall: Call, fileCall: Call): Call {
+  if (fileCall.rawNumber !== '') return fileCall;
+  const storedClient = findClient(storedCall.tags);
+  const needsClient = !fileCall.completed && !findClient(fileCall.tags);
+  return {
+    ...fileCall,
+    phoneNumberE164: storedCall.phoneNumberE164,
+    rawNumber: storedCall.rawNumber,
+    contactName: fileCall.contactName ?? storedCall.contactName,
+    tags: storedClient && needsClient ? addTag(fileCall.tags, storedClient) : fileCall.tags,
+  };
+}
+
+/**
+ * Matches each call of the file by id, else by `sourceKey`, and a manual call also by number and
+ * time. It reads only the matching rows.
+ */
 export async function mergeCalls(
   repositories: Repositories,
   backup: Backup,
@@ -45,12 +66,14 @@ export async function mergeCalls(
   const replacedCalls: Call[] = [];
   let deletedCount = 0;
 
-  function matchStoredCall(record: CallRecord, storedCall: Call): void {
-    storedIdsByRecordId.set(record.id, storedCall.id);
+  function matchStoredCall(call: Call, storedCall: Call): void {
+    storedIdsByRecordId.set(call.id, storedCall.id);
     if (matchedStoredIds.has(storedCall.id)) return;
     matchedStoredIds.add(storedCall.id);
-    const fileCall = convertRecordToCall({ ...record, id: storedCall.id }, tagsByRecordId);
-    if (shouldReplaceCall(storedCall, fileCall)) replacedCalls.push(fileCall);
+    const fileCall = { ...call, id: storedCall.id };
+    if (shouldReplaceCall(storedCall, fileCall)) {
+      replacedCalls.push(keepStoredCaller(storedCall, fileCall));
+    }
   }
 
   /** Returns the calls of `records` that match nothing on this phone. */
@@ -59,15 +82,33 @@ export async function mergeCalls(
     const importedIds = recordIds.flatMap((recordId) => storedIdsByRecordId.get(recordId) ?? []);
     const storedCalls = await repositories.calls.listCallsById([...recordIds, ...importedIds]);
     const storedCallsById = new Map(storedCalls.map((call) => [call.id, call]));
+    const deletionKeys = await repositories.tracking.findImportedKeys(
+      recordIds.map(createDeletionKey),
+    );
 
     const newCalls: Call[] = [];
     for (const record of records) {
       const importedId = storedIdsByRecordId.get(record.id);
       const storedCall =
         storedCallsById.get(record.id) ?? (importedId && storedCallsById.get(importedId));
-      if (storedCall) matchStoredCall(record, storedCall);
-      else if (importedId === null) deletedCount += 1;
-      else newCalls.push(convertRecordToCall(record, tagsByRecordId));
+      const call = convertRecordToCall(record, tagsByRecordId);
+      const isDeleted = importedId === null || deletionKeys.has(createDeletionKey(record.id));
+      if (storedCall) matchStoredCall(call, storedCall);
+      else if (isDeleted) deletedCount += 1;
+      else newCalls.push(call);
+    }
+    return newCalls;
+  }
+
+  /** Runs once every id and key is matched. Returns the calls that remain unmatched. */
+  async function matchManualCalls(calls: Call[]): Promise<Call[]> {
+    const newCalls: Call[] = [];
+    for (const call of calls) {
+      const storedCall =
+        call.source === 'manual' &&
+        (await findStoredEquivalent(repositories, call, matchedStoredIds));
+      if (storedCall) matchStoredCall(call, storedCall);
+      else newCalls.push(call);
     }
     return newCalls;
   }
@@ -77,11 +118,16 @@ export async function mergeCalls(
     return callId === undefined ? fileImport : { ...fileImport, callId };
   }
 
-  const newCalls = await mapInBatches(
+  const unmatchedCalls = await mapInBatches(
     backup.calls,
     matchRecords,
     scaleProgress(onProgress, 0.2, 1),
   );
+  const { totalCount } = await repositories.callLists.getCallCounts();
+  const areAllMatched = matchedStoredIds.size === totalCount;
+  const newCalls = areAllMatched
+    ? unmatchedCalls
+    : await mapInBatches(unmatchedCalls, matchManualCalls);
   const duplicateIds = await findDuplicatePartIds(repositories, backup, newCalls, replacedCalls);
   const addedCalls = newCalls.filter((call) => !duplicateIds.has(call.id));
   return {

@@ -2,12 +2,14 @@ import type { Backup } from '@/lib/backup/backup-format';
 import type { Call } from '@/lib/calls/call';
 import type { Repositories } from '@/lib/db/repositories';
 
-/** A later part of a split call has no import, and starts as a call with its number ends. */
+/** A later part of a split call has no import. A manual one starts as a call with its number ends. */
 function selectSplitParts(backup: Backup, calls: Call[]): Call[] {
   const importedCallIds = new Set(backup.callImports.map((callImport) => callImport.callId));
   const endKeys = new Set(backup.calls.map((call) => `${call.endedAt} ${call.rawNumber}`));
   return calls.filter(
-    (call) => !importedCallIds.has(call.id) && endKeys.has(`${call.startedAt} ${call.rawNumber}`),
+    (call) =>
+      !importedCallIds.has(call.id) &&
+      (call.source === 'auto' || endKeys.has(`${call.startedAt} ${call.rawNumber}`)),
   );
 }
 

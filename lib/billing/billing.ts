@@ -59,11 +59,9 @@ export function getCurrentTerms(
   };
 }
 
-/** A completed call uses only its stored terms, even when the stored rate is null. */
-function getCallTerms(call: BillingInput, defaultRoundingMinutes: RoundingMinutes): BillingTerms {
-  if (call.completedRoundingMinutes === null) {
-    return getCurrentTerms(findClient(call.tags), defaultRoundingMinutes);
-  }
+/** Null unless the call is completed. It then uses only these terms, even with no rate in them. */
+export function getStoredTerms(call: BillingInput): BillingTerms | null {
+  if (call.completedRoundingMinutes === null) return null;
   return {
     roundingMinutes: call.completedRoundingMinutes,
     hourlyRate: createHourlyRate(call.completedRateMinor, call.completedCurrency),
@@ -88,7 +86,8 @@ export function previewBilling(
   call: BillingInput,
   defaultRoundingMinutes: RoundingMinutes,
 ): Billing {
-  const { roundingMinutes, hourlyRate } = getCallTerms(call, defaultRoundingMinutes);
+  const { roundingMinutes, hourlyRate } =
+    getStoredTerms(call) ?? getCurrentTerms(findClient(call.tags), defaultRoundingMinutes);
   const billedSec = call.billedDurationSec ?? roundUpDurationSec(call.durationSec, roundingMinutes);
   const amount = hourlyRate && calculateAmount(billedSec, hourlyRate);
   return { roundingMinutes, hourlyRate, billedSec, amount };

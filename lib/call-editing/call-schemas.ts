@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import type { CallDraft } from '@/lib/call-editing/call-draft';
-import type { FieldErrors } from '@/lib/call-editing/field-errors';
 import { MAX_NOTE_LENGTH, MIN_CALL_DURATION_SEC } from '@/lib/calls/call';
 import { normalizePhoneNumber } from '@/lib/calls/phone-number';
 import type { CallNumber } from '@/lib/calls/phone-number';
 import { formatCount } from '@/lib/format/count';
 import { collapseWhitespace } from '@/lib/text';
+import type { FieldErrors } from '@/lib/validation';
 
 const MAX_DURATION_MINUTES = 1440;
 export const MAX_DURATION_SEC = MAX_DURATION_MINUTES * 60;

@@ -8,15 +8,11 @@ import { writeCallDraft } from '@/lib/call-editing/save-call-draft';
 import type { DraftSubmission } from '@/lib/call-editing/save-call-draft';
 import { createCall, createCallTimes } from '@/lib/calls/call';
 import type { Call, CallTimes } from '@/lib/calls/call';
+import { findContactName } from '@/lib/calls/contact-name';
 import type { CallNumber } from '@/lib/calls/phone-number';
-import { formatCount } from '@/lib/format/count';
-import { formatShortDate } from '@/lib/format/date';
-import { formatTotalTime } from '@/lib/format/duration';
-import type { Formatter } from '@/lib/format/formatter';
 import type { Runtime } from '@/lib/runtime';
 import type { Clock } from '@/lib/services';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/local-time';
-import type { LocalDate } from '@/lib/time/local-time';
 import { parseInput } from '@/lib/validation';
 
 /** The required fields of a manual call. The optional ones are in its `CallDraft`. */
@@ -91,7 +87,7 @@ export async function findCallerDetails(
   if (phoneNumberE164 === null) return { contactName: null, tags: [] };
   const clientsByNumber = await runtime.repositories.tags.findClientsByNumber([phoneNumberE164]);
   return {
-    contactName: await runtime.contacts.findContactName(phoneNumberE164),
+    contactName: await findContactName(runtime, phoneNumberE164),
     tags: [...clientsByNumber.values()],
   };
 }
@@ -99,20 +95,6 @@ export async function findCallerDetails(
 export async function listEntryOverlaps(runtime: Runtime, entry: ManualEntry): Promise<Call[]> {
   const times = createEntryTimes(parseManualEntry(runtime, entry), runtime.clock);
   return runtime.repositories.calls.listOverlappingCalls(times);
-}
-
-/** Names the first of the overlapped calls. Returns null if there is none. */
-export function formatOverlapMessage(
-  [call, ...otherCalls]: Call[],
-  today: LocalDate,
-  formatter: Formatter,
-): string | null {
-  if (!call) return null;
-  const caller = formatter.formatCaller(call);
-  const start = `${formatShortDate(call.localDate, today)} at ${formatter.formatStartTime(call)}`;
-  const others =
-    otherCalls.length > 0 ? ` and ${formatCount(otherCalls.length, 'other call')}` : '';
-  return `It overlaps your call with ${caller} on ${start} (${formatTotalTime(call.durationSec)})${others}, so the same time could be billed twice.`;
 }
 
 /** Stores a pending call, whatever the work hours and excluded contacts are, with no prompt. */

@@ -3,8 +3,7 @@ import type { CallDraft } from '@/lib/call-editing/call-draft';
 import { createDraftSchema } from '@/lib/call-editing/call-schemas';
 import { getStoredCall } from '@/lib/call-editing/stored-call';
 import type { Call } from '@/lib/calls/call';
-import { isDurationUncertain } from '@/lib/calls/call-transitions';
-import { markUserModified } from '@/lib/calls/update-calls';
+import { markUserModified, needsDurationCheck } from '@/lib/calls/call-transitions';
 import { UserFacingError } from '@/lib/errors';
 import type { Runtime } from '@/lib/runtime';
 import { findClient } from '@/lib/tags/tag';
@@ -30,7 +29,7 @@ async function reloadDraftTags({ repositories }: Runtime, draft: CallDraft): Pro
   return reloadedDraft;
 }
 
-function listClientNumbers({ phoneNumberE164, tags }: Call): ClientNumber[] {
+function createClientNumbers({ phoneNumberE164, tags }: Call): ClientNumber[] {
   const client = findClient(tags);
   return client && phoneNumberE164 !== null ? [{ phoneNumberE164, tagId: client.id }] : [];
 }
@@ -48,14 +47,14 @@ export async function writeCallDraft(
   const { roundingMinutes } = await repositories.settings.getSettings();
   const editedCall = markUserModified(applyCallDraft(call, currentDraft, roundingMinutes), timeMs);
 
-  if (draft.status === 'billable' && isDurationUncertain(editedCall)) {
+  if (needsDurationCheck(editedCall, draft.status)) {
     throw new UserFacingError(
       `durationAccuracy must not be uncertain to make call ${call.id} billable`,
       'Check the duration before you bill this call',
     );
   }
 
-  const clientNumbers = shouldRememberClient ? listClientNumbers(editedCall) : [];
+  const clientNumbers = shouldRememberClient ? createClientNumbers(editedCall) : [];
   await repositories.calls.saveCalls([editedCall], clientNumbers);
   return editedCall;
 }

@@ -1,20 +1,20 @@
+import { BATCH_SIZE, processInBatches } from '@/lib/batches';
+import type { ProgressListener } from '@/lib/batches';
 import type { RoundingMinutes } from '@/lib/billing/billing';
 import type { Call, Decision } from '@/lib/calls/call';
 import {
-  addTag,
   completeCall,
   isDecided,
-  isDurationUncertain,
+  markUserModified,
+  needsDurationCheck,
   reopenCall,
   setCallStatus,
   setCallTags,
 } from '@/lib/calls/call-transitions';
-import { markUserModified } from '@/lib/calls/update-calls';
 import type { Runtime } from '@/lib/runtime';
 import { findClient } from '@/lib/tags/tag';
 import type { Tag } from '@/lib/tags/tag';
-import { includesTag } from '@/lib/tags/tag-selection';
-import { yieldToEventLoop } from '@/lib/task-queue';
+import { addTag, includesTag } from '@/lib/tags/tag-selection';
 
 export type BulkAction =
   | { type: 'set_status'; status: Decision | 'pending' }
@@ -39,16 +39,15 @@ export interface BulkRequest {
 }
 
 export interface BulkResult {
-  changedCallIds: string[];
+  /** The calls that the action changed, as they were before it. */
+  previousCalls: Call[];
   skipCounts: Partial<Record<SkipReason, number>>;
 }
-
-const CALLS_PER_READ = 500;
 
 function planStatus(call: Call, status: Decision | 'pending'): Call | SkipReason {
   if (call.status === status) return 'unchanged';
   if (call.completed) return 'completed';
-  if (status === 'billable' && isDurationUncertain(call)) return 'uncertain';
+  if (needsDurationCheck(call, status)) return 'uncertain';
   return setCallStatus(call, status);
 }
 
@@ -63,7 +62,7 @@ function planTag(call: Call, tag: Tag, roundingMinutes: RoundingMinutes): Call |
 function planCompletion(call: Call, roundingMinutes: RoundingMinutes): Call | SkipReason {
   if (call.completed) return 'unchanged';
   if (!isDecided(call)) return 'undecided';
-  if (call.status === 'billable' && isDurationUncertain(call)) return 'uncertain';
+  if (needsDurationCheck(call, call.status)) return 'uncertain';
   return completeCall(call, roundingMinutes);
 }
 
@@ -94,34 +93,42 @@ function planChange(
 export function applyBulkAction(
   { repositories, writeQueue, clock }: Runtime,
   { callIds, action }: BulkRequest,
-  onProgress?: (fraction: number) => void,
+  onProgress?: ProgressListener,
 ): Promise<BulkResult> {
   return writeQueue.runTask(async () => {
     const { roundingMinutes } = await repositories.settings.getSettings();
     const timeMs = clock.getTimeMs();
+    const previousCalls: Call[] = [];
     const changedCalls: Call[] = [];
     const skipCounts: BulkResult['skipCounts'] = {};
 
-    for (let offset = 0; offset < callIds.length; offset += CALLS_PER_READ) {
-      if (offset > 0) {
-        onProgress?.(offset / callIds.length);
-        await yieldToEventLoop();
-      }
-      const batchIds = callIds.slice(offset, offset + CALLS_PER_READ);
-      const storedCalls = await repositories.calls.listCallsById(batchIds);
-      const callsById = new Map(storedCalls.map((call) => [call.id, call]));
+    function countSkips(reason: SkipReason, count: number): void {
+      if (count > 0) skipCounts[reason] = (skipCounts[reason] ?? 0) + count;
+    }
 
-      for (const callId of batchIds) {
-        const call = callsById.get(callId);
-        const outcome = call ? planChange(call, action, roundingMinutes) : 'deleted';
-        if (typeof outcome === 'string') skipCounts[outcome] = (skipCounts[outcome] ?? 0) + 1;
-        else changedCalls.push(markUserModified(outcome, timeMs));
+    async function planBatch(batchIds: string[]): Promise<void> {
+      const storedCalls = await repositories.calls.listCallsById(batchIds);
+      countSkips('deleted', batchIds.length - storedCalls.length);
+      for (const call of storedCalls) {
+        const outcome = planChange(call, action, roundingMinutes);
+        if (typeof outcome === 'string') {
+          countSkips(outcome, 1);
+        } else {
+          previousCalls.push(call);
+          changedCalls.push(markUserModified(outcome, timeMs));
+        }
       }
     }
+
+    await processInBatches(
+      callIds,
+      planBatch,
+      callIds.length > BATCH_SIZE ? onProgress : undefined,
+    );
 
     const changedCallIds = changedCalls.map((call) => call.id);
     if (action.type === 'delete') await repositories.calls.deleteCalls(changedCallIds);
     else await repositories.calls.saveCalls(changedCalls);
-    return { changedCallIds, skipCounts };
+    return { previousCalls, skipCounts };
   });
 }

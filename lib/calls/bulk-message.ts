@@ -29,12 +29,12 @@ function describeAction(action: BulkAction): string {
 /** `8 calls marked billable. Skipped 2 calls with an uncertain duration.` */
 export function formatBulkResult(
   action: BulkAction,
-  { changedCallIds, skipCounts }: BulkResult,
+  { previousCalls, skipCounts }: BulkResult,
 ): string {
   const actionPhrase = describeAction(action);
   const summary =
-    changedCallIds.length > 0
-      ? `${formatCount(changedCallIds.length, 'call')} ${actionPhrase}`
+    previousCalls.length > 0
+      ? `${formatCount(previousCalls.length, 'call')} ${actionPhrase}`
       : 'Nothing changed';
   const skipPhrases = SKIP_REASONS.flatMap((reason) => {
     const skipCount = skipCounts[reason];

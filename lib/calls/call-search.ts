@@ -1,5 +1,6 @@
-import { AsYouType, isSupportedCountry, parseDigits } from 'libphonenumber-js/min';
+import { AsYouType, parseDigits } from 'libphonenumber-js/min';
 import type { Call } from '@/lib/calls/call';
+import { getCountryCode } from '@/lib/calls/phone-number';
 import type { Tag } from '@/lib/tags/tag';
 import { createSearchKey, extractDigits } from '@/lib/text';
 
@@ -45,7 +46,7 @@ function listNumberKeys(numberText: string, region: string | null): string[] {
   const digits = parseDigits(numberText);
   if (digits === '') return [];
 
-  const parser = new AsYouType(region !== null && isSupportedCountry(region) ? region : undefined);
+  const parser = new AsYouType(getCountryCode(region));
   parser.input(numberText.includes('+') ? `+${digits}` : digits);
   const internationalDigits = extractDigits(parser.getNumber()?.number ?? '');
   // Another country's number may be typed with that country's trunk prefix, which is usually 0.

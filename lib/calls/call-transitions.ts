@@ -1,7 +1,7 @@
 import { getCurrentTerms } from '@/lib/billing/billing';
 import type { RoundingMinutes } from '@/lib/billing/billing';
 import { UNCERTAIN_DURATION_NOTE } from '@/lib/calls/call';
-import type { Call, Decision } from '@/lib/calls/call';
+import type { Call, CallStatus, Decision } from '@/lib/calls/call';
 import { UserFacingError } from '@/lib/errors';
 import { findClient } from '@/lib/tags/tag';
 import type { Tag } from '@/lib/tags/tag';
@@ -15,9 +15,13 @@ export function isBillableOrPending(call: Pick<Call, 'status'>): boolean {
   return call.status === 'billable' || call.status === 'pending';
 }
 
-/** No single tap bills such a call: the user confirms or corrects its duration first. */
 export function isDurationUncertain(call: Pick<Call, 'durationAccuracy'>): boolean {
   return call.durationAccuracy === 'uncertain';
+}
+
+/** No single tap bills an uncertain call: the user confirms or corrects its duration first. */
+export function needsDurationCheck(call: Call, status: CallStatus | undefined): boolean {
+  return status === 'billable' && isDurationUncertain(call);
 }
 
 export function setCallStatus(call: Call, status: Decision | 'pending'): Call {
@@ -70,15 +74,14 @@ export function setCallTags(
     : updatedCall;
 }
 
-/** Returns `tags` with `addedTag`. A client replaces the previous client. */
-export function addTag(tags: Tag[], addedTag: Tag): Tag[] {
-  if (addedTag.kind === 'client') return [addedTag, ...tags.filter((tag) => tag.kind !== 'client')];
-  return [...tags.filter((tag) => tag.id !== addedTag.id), addedTag];
-}
-
 export function markDurationExact(call: Call): Call {
   const note = isDurationUncertain(call)
     ? call.note.replace(UNCERTAIN_DURATION_NOTE, '').trim()
     : call.note;
   return { ...call, durationAccuracy: 'exact', note };
+}
+
+/** Every change that the user makes to a call passes through here before it is saved. */
+export function markUserModified(call: Call, timeMs: number): Call {
+  return { ...call, isUserModified: true, updatedAt: timeMs };
 }

@@ -12,7 +12,7 @@ const POST_DIAL_DIGITS = /[,;].*$/;
 /** Invisible direction marks, which surround a number copied from a contacts app. */
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
-function getCountryCode(region: string | null): CountryCode | undefined {
+export function getCountryCode(region: string | null): CountryCode | undefined {
   return region !== null && isSupportedCountry(region) ? region : undefined;
 }
 
@@ -35,4 +35,9 @@ export function formatPhoneNumber(phoneNumberE164: string, region: string | null
   if (!parsedNumber) return phoneNumberE164;
   const isDomestic = parsedNumber.getPossibleCountries().some((country) => country === region);
   return isDomestic ? parsedNumber.formatNational() : parsedNumber.formatInternational();
+}
+
+/** Returns the form in which a number is compared and looked up; empty if it is withheld. */
+export function getNumberKey({ phoneNumberE164, rawNumber }: CallNumber): string {
+  return phoneNumberE164 ?? rawNumber;
 }

@@ -17,7 +17,7 @@ export type ImportInRange = Pick<CallImport, 'sourceKey' | 'callId'> &
   Pick<SourceKeyRange, 'recordId'>;
 
 const { sourceKey, callId } = callImportsTable;
-const NO_ENTRY_WINDOW = { firstEventAt: null, earliestEntryAt: null, latestEntryAt: null };
+export const NO_ENTRY_WINDOW = { firstEventAt: null, earliestEntryAt: null, latestEntryAt: null };
 
 /** Fails if a source key is already stored. */
 export function buildCallImportInserts(orm: Orm, callImports: CallImport[]): Statement[] {

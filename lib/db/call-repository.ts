@@ -1,14 +1,17 @@
 import { and, between, desc, eq, gt, inArray, lt } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Call, CallTimes } from '@/lib/calls/call';
-import { matchAnyValue } from '@/lib/db/bulk-sql';
+import { buildInsertsIfAbsent, matchAnyValue } from '@/lib/db/bulk-sql';
+import { NO_ENTRY_WINDOW } from '@/lib/db/call-import-rows';
 import { attachTags, buildCallUpserts, CALL_COLUMNS } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
 import { callsTable } from '@/lib/db/schema/calls';
 import { callTagsTable } from '@/lib/db/schema/tags';
-import { buildClientNumberUpserts } from '@/lib/db/tag-rows';
+import { callImportsTable } from '@/lib/db/schema/tracking';
+import { buildClientNumberLinks } from '@/lib/db/tag-rows';
 import type { ClientNumber } from '@/lib/tags/tag';
 import { addLocalDays } from '@/lib/time/local-time';
+import { createDeletionKey } from '@/lib/tracking/call-import';
 
 /** Covers a 24-hour call plus the 26 hours by which two calls' UTC offsets can differ. */
 const OVERLAP_MARGIN_DAYS = 3;
@@ -27,6 +30,7 @@ export interface CallRepository {
   /** Inserts or overwrites `calls`, their tag links and `clientNumbers` in one transaction. */
   saveCalls(calls: Call[], clientNumbers?: ClientNumber[]): Promise<void>;
   clearPromptFlags(callIds: string[]): Promise<void>;
+  /** Leaves a `call_imports` row for each call, so that neither a sync nor a restore adds it again. */
   deleteCalls(callIds: string[]): Promise<void>;
 }
 
@@ -84,7 +88,7 @@ export function createCallRepository({ orm, executeBatch }: Database): CallRepos
     saveCalls: (calls, clientNumbers = []) =>
       executeBatch([
         ...buildCallUpserts(orm, calls),
-        ...buildClientNumberUpserts(orm, clientNumbers),
+        ...buildClientNumberLinks(orm, clientNumbers),
       ]),
 
     async clearPromptFlags(callIds) {
@@ -95,7 +99,22 @@ export function createCallRepository({ orm, executeBatch }: Database): CallRepos
     },
 
     async deleteCalls(callIds) {
-      await orm.delete(callsTable).where(matchAnyValue(callsTable.id, callIds));
+      const importRows = await orm
+        .select({ callId: callImportsTable.callId })
+        .from(callImportsTable)
+        .where(matchAnyValue(callImportsTable.callId, callIds));
+      const trackedCallIds = new Set(importRows.map((row) => row.callId));
+      const deletionImports = callIds
+        .filter((callId) => !trackedCallIds.has(callId))
+        .map((callId) => ({
+          sourceKey: createDeletionKey(callId),
+          callId: null,
+          ...NO_ENTRY_WINDOW,
+        }));
+      await executeBatch([
+        orm.delete(callsTable).where(matchAnyValue(callsTable.id, callIds)),
+        ...buildInsertsIfAbsent(orm, callImportsTable, deletionImports),
+      ]);
     },
   };
 }

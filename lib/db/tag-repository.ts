@@ -10,7 +10,7 @@ import {
   tagsTable,
 } from '@/lib/db/schema/tags';
 import {
-  buildClientNumberUpserts,
+  buildClientNumberLinks,
   buildTagUpserts,
   selectTags,
   TAG_SELECTION,
@@ -133,8 +133,7 @@ export function createTagRepository({ orm, executeBatch }: Database): TagReposit
       await executeBatch(statements);
     },
 
-    saveClientNumbers: (clientNumbers) =>
-      executeBatch(buildClientNumberUpserts(orm, clientNumbers)),
+    saveClientNumbers: (clientNumbers) => executeBatch(buildClientNumberLinks(orm, clientNumbers)),
 
     async deleteClientNumber({ phoneNumberE164, tagId }) {
       await orm

@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import { buildUpserts } from '@/lib/db/bulk-sql';
 import type { Orm, Statement } from '@/lib/db/database';
@@ -27,4 +27,19 @@ export function buildTagUpserts(orm: Orm, tags: Tag[]): Statement[] {
 
 export function buildClientNumberUpserts(orm: Orm, clientNumbers: ClientNumber[]): Statement[] {
   return buildUpserts(orm, clientNumbersTable, clientNumbers, clientNumbersTable.phoneNumberE164);
+}
+
+/**
+ * Like `buildClientNumberUpserts`, and also gives the client to each number's unmodified calls
+ * outside work hours that have none, since Review offers only those with a client.
+ */
+export function buildClientNumberLinks(orm: Orm, clientNumbers: ClientNumber[]): Statement[] {
+  const tagInserts = clientNumbers.map(({ phoneNumberE164, tagId }) =>
+    orm.run(sql`insert into call_tags (call_id, tag_id, tag_kind)
+      select id, ${tagId}, 'client' from calls
+      where phone_number_e164 = ${phoneNumberE164}
+        and suppress_reason = 'outside_hours' and not is_user_modified
+      on conflict do nothing`),
+  );
+  return [...buildClientNumberUpserts(orm, clientNumbers), ...tagInserts];
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, gte, sql } from 'drizzle-orm';
 import type { Call } from '@/lib/calls/call';
-import { buildInserts, matchAnyValue } from '@/lib/db/bulk-sql';
+import { matchAnyValue } from '@/lib/db/bulk-sql';
+import { buildCallImportInserts } from '@/lib/db/call-import-rows';
 import { attachTags, buildCallUpserts, CALL_COLUMNS } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
 import { callsTable } from '@/lib/db/schema/calls';
@@ -23,8 +24,6 @@ export interface TrackingRepository {
   /** Stores its arguments in one transaction, which fails if a source key is already imported. */
   saveTrackedCalls(calls: Call[], callImports: CallImport[], state?: TrackingState): Promise<void>;
 }
-
-const NO_ENTRY_WINDOW = { firstEventAt: null, earliestEntryAt: null, latestEntryAt: null };
 
 export function createTrackingRepository({ orm, executeBatch }: Database): TrackingRepository {
   return {
@@ -75,14 +74,9 @@ export function createTrackingRepository({ orm, executeBatch }: Database): Track
     },
 
     saveTrackedCalls(calls, callImports, state) {
-      const importRows = callImports.map(({ sourceKey, callId, entryWindow }) => ({
-        sourceKey,
-        callId,
-        ...(entryWindow ?? NO_ENTRY_WINDOW),
-      }));
       return executeBatch([
         ...buildCallUpserts(orm, calls),
-        ...buildInserts(orm, callImportsTable, importRows),
+        ...buildCallImportInserts(orm, callImports),
         ...(state ? [orm.update(trackingStateTable).set(state)] : []),
       ]);
     },

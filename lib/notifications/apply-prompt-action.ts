@@ -1,4 +1,4 @@
-import { decidePendingCall } from '@/lib/calls/update-calls';
+import { decideCall } from '@/lib/calls/decide-call';
 import type { Runtime } from '@/lib/runtime';
 import type { PromptActionResponse } from '@/lib/services';
 
@@ -10,6 +10,6 @@ export async function applyPromptAction(
   runtime: Runtime,
   { callId, action }: PromptActionResponse,
 ): Promise<void> {
-  if (action !== 'later') await decidePendingCall(runtime, callId, action);
+  if (action !== 'later') await decideCall(runtime, { id: callId, status: 'pending' }, action);
   await runtime.notifications.dismissPrompt(callId);
 }

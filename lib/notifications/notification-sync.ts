@@ -17,8 +17,10 @@ export function createNotificationSync({
     const callIds = await notifications.listPromptCallIds();
     const calls = await repositories.calls.listCallsById(callIds);
     for (const callId of callIds) {
-      const isPending = calls.some((call) => call.id === callId && call.status === 'pending');
-      if (!isPending) await notifications.dismissPrompt(callId);
+      const call = calls.find(({ id }) => id === callId);
+      // After an edit, the prompt's duration and amount are no longer what Billable would bill.
+      const isCurrent = call?.status === 'pending' && !call.isUserModified;
+      if (!isCurrent) await notifications.dismissPrompt(callId);
     }
   }
 

@@ -27,7 +27,7 @@ function getPrivateDetails(
   };
 }
 
-export function createPrompt(call: Call, settings: PromptSettings, formatter: Formatter): Prompt {
+function createPrompt(call: Call, settings: PromptSettings, formatter: Formatter): Prompt {
   const { caller, clientName, amountText } = getPrivateDetails(call, settings, formatter);
   const ringingLabel = call.durationAccuracy === 'includes_ringing' && INCLUDES_RINGING_LABEL;
   const bodyParts = isDurationUncertain(call)

@@ -6,7 +6,7 @@ import { addLocalDays, getToday } from '@/lib/time/local-time';
 export const REVIEW_SECTIONS = ['pending', 'billable', 'suppressed'] as const;
 export type ReviewSection = (typeof REVIEW_SECTIONS)[number];
 
-/** Outlasts a monthly invoice. Older calls outside work hours remain under All. */
+/** Longer than one invoicing period. Older calls outside work hours remain under All. */
 export const OUTSIDE_HOURS_DAY_COUNT = 60;
 
 export function createSectionFilter(section: ReviewSection, clock: Clock): CallFilter {

@@ -1,3 +1,4 @@
+import { findContactName } from '@/lib/calls/contact-name';
 import { UserFacingError } from '@/lib/errors';
 import type { Runtime } from '@/lib/runtime';
 
@@ -11,7 +12,7 @@ export function excludeNumbers(
   runtime: Runtime,
   { phoneNumbersE164, contactName }: NumberExclusion,
 ): Promise<number> {
-  const { contacts, repositories } = runtime;
+  const { repositories } = runtime;
 
   return runtime.writeQueue.runTask(async () => {
     const storedContacts = await repositories.settings.listExcludedContacts();
@@ -28,7 +29,7 @@ export function excludeNumbers(
       newNumbers.map(async (phoneNumberE164) => ({
         id: runtime.createId(),
         phoneNumberE164,
-        label: contactName ?? (await contacts.findContactName(phoneNumberE164)) ?? '',
+        label: contactName ?? (await findContactName(runtime, phoneNumberE164)) ?? '',
       })),
     );
     await repositories.settings.addExcludedContacts(newContacts);

@@ -1,5 +1,6 @@
 import { calculateTotals } from '@/lib/billing/billing';
 import type { BillingTotals } from '@/lib/billing/billing';
+import { findContactName } from '@/lib/calls/contact-name';
 import type { Runtime } from '@/lib/runtime';
 import { findClient } from '@/lib/tags/tag';
 import type { Tag } from '@/lib/tags/tag';
@@ -20,9 +21,10 @@ export interface ClientSummary {
 
 /** Returns null if the tag `tagId` is deleted or is not a client. */
 export async function findClientSummary(
-  { repositories, clock, contacts, locale }: Runtime,
+  runtime: Runtime,
   tagId: string,
 ): Promise<ClientSummary | null> {
+  const { repositories, clock, locale } = runtime;
   const client = findClient(await repositories.tags.listTagsById([tagId]));
   if (!client) return null;
 
@@ -30,7 +32,7 @@ export async function findClientSummary(
   const numbers = await Promise.all(
     phoneNumbersE164.map(async (phoneNumberE164) => ({
       phoneNumberE164,
-      contactName: await contacts.findContactName(phoneNumberE164),
+      contactName: await findContactName(runtime, phoneNumberE164),
     })),
   );
 

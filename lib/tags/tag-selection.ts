@@ -1,9 +1,14 @@
-import { addTag } from '@/lib/calls/call-transitions';
 import type { Tag, TagKind, TagUsage } from '@/lib/tags/tag';
 import { createNameKey, createSearchKey } from '@/lib/text';
 
 export function includesTag(tags: Tag[], tag: Tag): boolean {
   return tags.some(({ id }) => id === tag.id);
+}
+
+/** Returns `tags` with `addedTag`. A client replaces the previous client. */
+export function addTag(tags: Tag[], addedTag: Tag): Tag[] {
+  if (addedTag.kind === 'client') return [addedTag, ...tags.filter((tag) => tag.kind !== 'client')];
+  return [...tags.filter((tag) => tag.id !== addedTag.id), addedTag];
 }
 
 /** Adds or removes one of a call's tags. A client replaces the previous client. */

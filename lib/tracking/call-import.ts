@@ -20,3 +20,8 @@ export function createEntryKey(entry: Pick<CallLogEntry, 'at'>): string {
 export function createIntervalKey(entryWindow: EntryWindow): string {
   return `interval:${entryWindow.firstEventAt}`;
 }
+
+/** Marks a deleted call that has no other key: one entered by hand, or a later part of a split. */
+export function createDeletionKey(callId: string): string {
+  return `deleted:${callId}`;
+}

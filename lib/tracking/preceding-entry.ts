@@ -1,11 +1,10 @@
 // An answered entry that ends just before an interval begins is either an earlier call, or the same
 // call with delayed broadcasts. Times cannot tell which, so these rules use number and duration.
 import { MIN_CALL_DURATION_SEC } from '@/lib/calls/call';
-import { normalizePhoneNumber } from '@/lib/calls/phone-number';
+import { getNumberKey, normalizePhoneNumber } from '@/lib/calls/phone-number';
 import type { CallLogEntry } from '@/lib/services';
 import { getEntryDirection, getEntryEndMs } from '@/lib/tracking/call-log-entry';
 import { MAX_ENTRY_LEAD_MS } from '@/lib/tracking/entry-window';
-import { getNumberKey } from '@/lib/tracking/number-key';
 import type { CallInterval } from '@/lib/tracking/reduce-phone-events';
 
 /** Ringing and uneven delays can make a call's interval this much longer than its talk time. */
@@ -30,7 +29,7 @@ function hasSameNumber(
   );
 }
 
-function explainsDuration(entry: CallLogEntry, interval: CallInterval): boolean {
+function matchesDuration(entry: CallLogEntry, interval: CallInterval): boolean {
   return interval.durationSec <= entry.durationSec + MAX_EXTRA_DURATION_SEC;
 }
 
@@ -44,7 +43,7 @@ export function isEarlierCall(
     precedesInterval(entry, interval) &&
     !interval.isUncertain &&
     !hasSameNumber(entry, interval, region) &&
-    !explainsDuration(entry, interval)
+    !matchesDuration(entry, interval)
   );
 }
 
@@ -58,6 +57,6 @@ export function isReportedLate(
     precedesInterval(entry, interval) &&
     getEntryDirection(entry) === interval.direction &&
     hasSameNumber(entry, interval, region) &&
-    explainsDuration(entry, interval)
+    matchesDuration(entry, interval)
   );
 }

@@ -1,13 +1,14 @@
 import { createCall, createCallTimes } from '@/lib/calls/call';
 import type { Call } from '@/lib/calls/call';
+import { findContactName } from '@/lib/calls/contact-name';
 import type { CallNumber } from '@/lib/calls/phone-number';
+import { getNumberKey } from '@/lib/calls/phone-number';
 import type { Runtime } from '@/lib/runtime';
 import { createEntryKey, createIntervalKey } from '@/lib/tracking/call-import';
 import type { CallImport } from '@/lib/tracking/call-import';
 import { classifyCall } from '@/lib/tracking/classify-call';
 import type { ClassificationRules } from '@/lib/tracking/classify-call';
 import { MAX_ENTRY_LAG_MS } from '@/lib/tracking/entry-window';
-import { getNumberKey } from '@/lib/tracking/number-key';
 import { reconcileCalls } from '@/lib/tracking/reconcile-calls';
 import type { CallSources, ImportHistory } from '@/lib/tracking/reconcile-calls';
 
@@ -41,19 +42,14 @@ async function loadClassificationRules({ repositories }: Runtime): Promise<Class
   };
 }
 
-/** Maps number keys to names. A failed lookup leaves a call without a name; it never loses one. */
+/** Maps number keys to names. */
 async function findContactNames(
-  { contacts, logger }: Runtime,
+  runtime: Runtime,
   callNumbers: CallNumber[],
 ): Promise<Map<string, string | null>> {
   const contactNames = new Map<string, string | null>();
   for (const numberKey of new Set(callNumbers.map(getNumberKey))) {
-    if (numberKey === '') continue;
-    try {
-      contactNames.set(numberKey, await contacts.findContactName(numberKey));
-    } catch (error) {
-      logger.logError('findContactName', error);
-    }
+    if (numberKey !== '') contactNames.set(numberKey, await findContactName(runtime, numberKey));
   }
   return contactNames;
 }

@@ -106,6 +106,16 @@ describe('after the background', () => {
     expect(screen.queryAllByText(/Dana Whitlock/)).toEqual([]);
   });
 
+  test('Back leaves the app when a prompt tap has opened a covered sheet', async () => {
+    const { phone } = await renderApp(UNLOCKED_SCENARIO);
+    await leaveApp(phone, 60_000);
+    await runStep(() => phone.tapPrompt(CALL.id));
+
+    await runStep(phone.services.activity.pressBack);
+
+    expect(phone.store.getState().appState).toBe('background');
+  });
+
   test('keeps what was typed in a sheet, also when Back is pressed while locked', async () => {
     const { phone } = await renderApp(UNLOCKED_SCENARIO);
     await runStep(() => phone.tapPrompt(CALL.id));

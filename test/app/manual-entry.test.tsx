@@ -206,3 +206,42 @@ describe('the client', () => {
     expect((await repositories.tags.findClientsByNumber([NUMBER])).get(NUMBER)).toEqual(ACME);
   });
 });
+
+test('keeps a chosen client after a linked number was typed and replaced', async () => {
+  const { phone } = await openForm({
+    tags: [ACME],
+    clientNumbers: [{ phoneNumberE164: NUMBER, tagId: ACME.id }],
+  });
+  await pressElement('checkbox', 'Acme');
+  await fillForm();
+  await typeText('Note', 'Lease');
+  await typeText('Phone number', '2025550144');
+
+  await pressButton('Save');
+
+  expect(await listStoredCalls(phone)).toMatchObject([{ tags: [{ name: 'Acme' }] }]);
+});
+
+test('saves without a name when the contact lookup fails', async () => {
+  const { phone } = await openForm();
+  jest
+    .spyOn(phone.services.contacts, 'findContactName')
+    .mockRejectedValue(new Error('provider is unavailable'));
+  await fillForm();
+
+  await pressButton('Save');
+
+  expect(await listStoredCalls(phone)).toMatchObject([{ contactName: null }]);
+});
+
+test('closes the form, not a Review that the reminder opened above it', async () => {
+  const { phone } = await openForm({ calls: [buildCall({ start: '2027-03-09T09:40:00-05:00' })] });
+  await fillForm();
+  await pressButton('Save');
+  await runStep(phone.tapReminder);
+
+  await pressButton('Save anyway');
+
+  expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Phone number', { includeHiddenElements: true })).toBeNull();
+});

@@ -194,3 +194,36 @@ describe('a selection', () => {
     expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen();
   });
 });
+
+test('offers an evening call once its number is linked to a client', async () => {
+  const { phone } = await openFromReminder({ tags: [acme], calls: [{ ...eveningCall, tags: [] }] });
+  const { repositories } = await phone.getRuntime();
+
+  await runStep(() =>
+    repositories.tags.saveClientNumbers([{ phoneNumberE164: '+12025550143', tagId: acme.id }]),
+  );
+
+  expect(listRowCallers()).toEqual(['Farid']);
+});
+
+test('Undo gives each selected call its previous status', async () => {
+  const { phone } = await openFromReminder({ calls: [pendingCall, billableCall] });
+  await pressButton('Select all');
+  await pressButton('Not billable');
+
+  await pressButton('Undo');
+
+  expect(await listStoredCalls(phone)).toMatchObject([
+    { status: 'pending' },
+    { status: 'billable' },
+  ]);
+});
+
+test('deselects a call that is decided on its prompt', async () => {
+  const { phone } = await openFromReminder({ calls: [pendingCall, billableCall] });
+  await pressButton('Select all');
+
+  await runStep(() => phone.pressPromptAction(pendingCall.id, 'not_billable'));
+
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});

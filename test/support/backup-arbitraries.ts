@@ -9,9 +9,9 @@ import {
   SUPPRESS_REASONS,
 } from '@/lib/calls/call';
 import type { Call } from '@/lib/calls/call';
-import { addTag } from '@/lib/calls/call-transitions';
 import { TAG_KINDS } from '@/lib/tags/tag';
 import type { Tag } from '@/lib/tags/tag';
+import { addTag } from '@/lib/tags/tag-selection';
 import { createNameKey } from '@/lib/text';
 import { MINUTE_MS, WEEKDAYS } from '@/lib/time/local-time';
 import type { BackupScenario } from '@/test/support/backup';

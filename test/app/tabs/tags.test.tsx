@@ -207,6 +207,15 @@ describe('a first rate', () => {
     ).toBeOnTheScreen();
   });
 
+  test('Back returns to the form, and the next Save asks again', async () => {
+    const phone = await saveFirstRate();
+
+    await runStep(phone.services.activity.pressBack);
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Apply rate' })).toBeOnTheScreen();
+  });
+
   test.each([
     ['Apply rate', 20_000],
     ['Don’t apply', null],

@@ -297,3 +297,17 @@ describe('an uncertain duration', () => {
     ]);
   });
 });
+
+test('turns "Remember" off again when another client is chosen for a linked number', async () => {
+  const tags = [ACME, NORTHWIND, buildTag({ name: 'Okafor' })];
+  await openSheet(
+    { tags: [ACME] },
+    { tags, clientNumbers: [{ phoneNumberE164: NUMBER, tagId: ACME.id }] },
+  );
+  await pressElement('checkbox', 'Northwind');
+  await pressElement('switch', /Remember Northwind/);
+
+  await pressElement('checkbox', 'Okafor');
+
+  expect(screen.getByRole('switch', { name: /Remember Okafor/ })).not.toBeChecked();
+});

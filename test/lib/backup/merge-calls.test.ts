@@ -1,6 +1,12 @@
-import { buildCall } from '@/dev/data/builders';
+import { buildCall, buildTag } from '@/dev/data/builders';
 import type { CallOverrides } from '@/dev/data/builders';
-import { buildCallImport, restoreScenario } from '@/test/support/backup';
+import {
+  buildCallImport,
+  createBackupPhone,
+  createBackupText,
+  restoreScenario,
+  restoreText,
+} from '@/test/support/backup';
 import { listStoredCalls } from '@/test/support/create-test-phone';
 
 const EDITED: CallOverrides = { status: 'billable', isUserModified: true };
@@ -164,4 +170,71 @@ test('adds a manual call that starts as a stored one with its number ends', asyn
   });
 
   expect(await listStoredCalls(phone)).toMatchObject([{ id: 'first' }, { id: 'second' }]);
+});
+
+describe('a manual call of the file that this phone tracked', () => {
+  const file = { calls: [buildCall({ ...EDITED, source: 'manual', durationSec: 1800 })] };
+  const trackedTimes = { start: '2027-03-09T09:00:20-05:00', durationSec: 1790 };
+
+  test('replaces the tracked call', async () => {
+    const { phone } = await restoreScenario({ file, stored: buildTrackedData(trackedTimes) });
+
+    expect(await listStoredCalls(phone)).toMatchObject([{ status: 'billable', durationSec: 1800 }]);
+  });
+
+  test('is not added by a second restore', async () => {
+    const { phone, runtime } = await restoreScenario({
+      file,
+      stored: buildTrackedData(trackedTimes),
+    });
+
+    await restoreText(runtime, await createBackupText(file));
+
+    expect(await listStoredCalls(phone)).toHaveLength(1);
+  });
+
+  test('is skipped if the user changed the tracked call', async () => {
+    const { phone } = await restoreScenario({
+      file,
+      stored: buildTrackedData({ ...trackedTimes, ...EDITED }),
+    });
+
+    expect(await listStoredCalls(phone)).toMatchObject([{ durationSec: 1790 }]);
+  });
+});
+
+test.each(['manual', 'auto'] as const)(
+  'keeps a deleted %s call without an import deleted',
+  async (source) => {
+    const data = { calls: [buildCall({ id: 'call', source })] };
+    const { phone, runtime, repositories } = await createBackupPhone(data);
+    await repositories.calls.deleteCalls(['call']);
+
+    await restoreText(runtime, await createBackupText(data));
+
+    expect(await listStoredCalls(phone)).toEqual([]);
+  },
+);
+
+test('skips a split part that no longer follows its first part, if the whole call is kept', async () => {
+  const file = buildTrackedData({ ...EDITED, durationSec: 840 });
+  file.calls.push(buildCall({ ...EDITED, start: '2027-03-09T09:15:00-05:00', durationSec: 900 }));
+
+  const { phone } = await restoreScenario({
+    file,
+    stored: buildTrackedData({ ...EDITED, durationSec: 1800 }),
+  });
+
+  expect(await listStoredCalls(phone)).toMatchObject([{ durationSec: 1800 }]);
+});
+
+test('keeps the stored number and client when the file has the call without a number', async () => {
+  const { phone } = await restoreScenario({
+    file: buildTrackedData({ ...EDITED, phoneNumberE164: null }),
+    stored: buildTrackedData({ tags: [buildTag({ name: 'Acme' })] }),
+  });
+
+  expect(await listStoredCalls(phone)).toMatchObject([
+    { status: 'billable', phoneNumberE164: '+12025550143', tags: [{ name: 'Acme' }] },
+  ]);
 });

@@ -1,7 +1,7 @@
 import { buildCall, buildTag } from '@/dev/data/builders';
 import { placeCall } from '@/dev/fakes/place-call';
 import { previewRestore, restoreBackup } from '@/lib/backup/restore-backup';
-import { decidePendingCall } from '@/lib/calls/update-calls';
+import { decideCall } from '@/lib/calls/decide-call';
 import { importEarlierCalls } from '@/lib/tracking/import-earlier-calls';
 import {
   createBackupPhone,
@@ -32,7 +32,7 @@ describe('the preview', () => {
     const text = await createBackupText({ calls: [buildCall({ id: 'call', status: 'billable' })] });
     const { runtime, phone } = await createBackupPhone({ calls: [buildCall({ id: 'call' })] });
     const { backup } = await previewRestore(runtime, createPickedFile(text));
-    await decidePendingCall(runtime, 'call', 'not_billable');
+    await decideCall(runtime, { id: 'call', status: 'pending' }, 'not_billable');
 
     await restoreBackup(runtime, backup);
 

@@ -94,7 +94,7 @@ test('reports a call that was deleted after it was selected', async () => {
 
   const result = await applyBulkAction(runtime, { callIds: ['missing'], action: COMPLETE });
 
-  expect(result).toEqual({ changedCallIds: [], skipCounts: { deleted: 1 } });
+  expect(result).toEqual({ previousCalls: [], skipCounts: { deleted: 1 } });
 });
 
 test('links no number to a client that it adds', async () => {
@@ -113,7 +113,7 @@ describe('with 1,250 calls', () => {
 
     await applyBulkAction(runtime, request, (fraction) => fractions.push(fraction));
 
-    expect(fractions).toEqual([0.4, 0.8]);
+    expect(fractions).toEqual([0.8, 1]);
   });
 
   test('changes no call when the write of the last one fails', async () => {

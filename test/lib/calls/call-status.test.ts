@@ -1,5 +1,6 @@
 import { buildCall, buildTag } from '@/dev/data/builders';
-import { addTag, completeCall, setCallStatus } from '@/lib/calls/call-transitions';
+import { completeCall, setCallStatus } from '@/lib/calls/call-transitions';
+import { addTag } from '@/lib/tags/tag-selection';
 
 test.each(['pending', 'suppressed'])('refuses to complete a %s call', (status) => {
   expect(() => completeCall(buildCall({ status }), 0)).toThrow(`received ${status}`);

@@ -1,5 +1,6 @@
 import { buildCall, buildTag } from '@/dev/data/builders';
-import { decidePendingCall } from '@/lib/calls/update-calls';
+import { splitCall } from '@/lib/call-editing/split-call';
+import { decideCall } from '@/lib/calls/decide-call';
 import { createTestPhone, listStoredCalls } from '@/test/support/create-test-phone';
 
 const CLIENT = buildTag({ name: 'Acme', hourlyRateMinor: 30_000 });
@@ -90,7 +91,7 @@ describe('prompt actions with the app closed', () => {
 
   test('an action does not change a call that is already decided', async () => {
     const { phone, runtime } = await createPromptedPhone();
-    await decidePendingCall(runtime, '1', 'not_billable');
+    await decideCall(runtime, { id: '1', status: 'pending' }, 'not_billable');
 
     await phone.pressPromptAction('1', 'billable');
 
@@ -128,7 +129,15 @@ describe('a prompt is dismissed', () => {
   test('when its call is decided in the app', async () => {
     const { phone, runtime } = await createPromptedPhone();
 
-    await decidePendingCall(runtime, '1', 'billable');
+    await decideCall(runtime, { id: '1', status: 'pending' }, 'billable');
+
+    expect(phone.store.getState().visiblePrompts).toEqual([]);
+  });
+
+  test('when its call is edited and stays pending', async () => {
+    const { phone, runtime } = await createPromptedPhone();
+
+    await splitCall(runtime, '1', { firstPartDuration: '1', secondPartTagIds: [] });
 
     expect(phone.store.getState().visiblePrompts).toEqual([]);
   });

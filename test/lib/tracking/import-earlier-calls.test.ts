@@ -1,4 +1,4 @@
-import { buildTag } from '@/dev/data/builders';
+import { buildCall, buildTag } from '@/dev/data/builders';
 import { placeCall } from '@/dev/fakes/place-call';
 import { skipSetup } from '@/dev/fakes/skip-setup';
 import { importEarlierCalls } from '@/lib/tracking/import-earlier-calls';
@@ -99,4 +99,19 @@ test('asks for the call log permission when it is missing', async () => {
   await expect(importEarlierCalls(runtime, 7)).rejects.toMatchObject({
     userMessage: 'Allow call log access to import earlier calls',
   });
+});
+
+test('imports a long call that overlaps a manual call by only 20 s', async () => {
+  const manualCall = buildCall({
+    source: 'manual',
+    start: '2027-03-08T10:00:00-05:00',
+    durationSec: 600,
+  });
+  const entry = buildEntry({ at: Date.parse('2027-03-08T10:09:40-05:00'), durationSec: 3600 });
+  const { runtime } = await createTestPhone({
+    calls: [manualCall],
+    phoneState: { callLogEntries: [entry] },
+  });
+
+  expect(await importEarlierCalls(runtime, 7)).toEqual({ importedCount: 1 });
 });

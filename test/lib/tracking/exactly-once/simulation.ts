@@ -4,8 +4,7 @@ import { isGranted } from '@/dev/fakes/phone-state';
 import { createScriptedDialogs } from '@/dev/fakes/system-dialogs';
 import { createCallTimes } from '@/lib/calls/call';
 import type { Call } from '@/lib/calls/call';
-import { setCallStatus } from '@/lib/calls/call-transitions';
-import { updateCalls } from '@/lib/calls/update-calls';
+import { markUserModified, setCallStatus } from '@/lib/calls/call-transitions';
 import type { SqlConnection } from '@/lib/db/sql-connection';
 import { HOUR_MS } from '@/lib/time/local-time';
 import { importEarlierCalls } from '@/lib/tracking/import-earlier-calls';
@@ -19,7 +18,14 @@ export type Simulation = Awaited<ReturnType<typeof createSimulation>>;
 /** Changes every field by which a sync could recognize the call. */
 function editCall(call: Call): Call {
   const times = createCallTimes(call.startedAt - HOUR_MS, 77, call.utcOffsetMinutes);
-  return { ...call, ...times, phoneNumberE164: null, rawNumber: '411', note: 'Edited' };
+  return {
+    ...call,
+    ...times,
+    phoneNumberE164: null,
+    rawNumber: '411',
+    note: 'Edited',
+    isPromptPending: false,
+  };
 }
 
 function decideCall(call: Call): Call {
@@ -58,7 +64,9 @@ export async function createSimulation(connection: SqlConnection) {
       model.recordDeletion(call.id);
     } else {
       const updateCall = type === 'edit' ? editCall : decideCall;
-      (await updateCalls(runtime, [call.id], updateCall)).forEach(model.recordUserChange);
+      const changedCall = markUserModified(updateCall(call), runtime.clock.getTimeMs());
+      await runtime.writeQueue.runTask(() => runtime.repositories.calls.saveCalls([changedCall]));
+      model.recordUserChange(changedCall);
     }
   }
 

@@ -1,7 +1,8 @@
 import { buildCall } from '@/dev/data/builders';
 import type { CallOverrides } from '@/dev/data/builders';
-import { applyRowDecision, undoRowDecision } from '@/lib/call-list/row-decision';
 import type { Call } from '@/lib/calls/call';
+import { decideCall } from '@/lib/calls/decide-call';
+import { undoStatusChange } from '@/lib/calls/undo-status-change';
 import { createTestPhone, listStoredCalls } from '@/test/support/create-test-phone';
 
 const pendingCall = buildCall();
@@ -14,7 +15,7 @@ test.each([pendingCall, suppressedCall])(
       calls: [buildCall({ id: call.id, status: 'not_billable' })],
     });
 
-    await applyRowDecision(runtime, { call, decision: 'billable' });
+    await decideCall(runtime, call, 'billable');
 
     expect(await listStoredCalls(phone)).toMatchObject([{ status: 'not_billable' }]);
   },
@@ -24,14 +25,14 @@ test('does not bill a suppressed call with an uncertain duration', async () => {
   const call = buildCall({ status: 'suppressed', durationAccuracy: 'uncertain' });
   const { runtime } = await createTestPhone({ calls: [call] });
 
-  expect(await applyRowDecision(runtime, { call, decision: 'billable' })).toBe(false);
+  expect(await decideCall(runtime, call, 'billable')).toBe(false);
 });
 
 test('Undo returns a suppressed call to suppressed, with its reason', async () => {
   const { phone, runtime } = await createTestPhone({ calls: [suppressedCall] });
-  await applyRowDecision(runtime, { call: suppressedCall, decision: 'billable' });
+  await decideCall(runtime, suppressedCall, 'billable');
 
-  await undoRowDecision(runtime, { call: suppressedCall, decision: 'billable' });
+  await undoStatusChange(runtime, { previousCalls: [suppressedCall], appliedStatus: 'billable' });
 
   expect(await listStoredCalls(phone)).toMatchObject([
     { status: 'suppressed', suppressReason: 'outside_hours' },
@@ -42,7 +43,7 @@ test('Undo keeps a note that was written after the decision', async () => {
   const editedCall: Call = { ...pendingCall, status: 'billable', note: 'Lease' };
   const { phone, runtime } = await createTestPhone({ calls: [editedCall] });
 
-  await undoRowDecision(runtime, { call: pendingCall, decision: 'billable' });
+  await undoStatusChange(runtime, { previousCalls: [pendingCall], appliedStatus: 'billable' });
 
   expect(await listStoredCalls(phone)).toMatchObject([{ status: 'pending', note: 'Lease' }]);
 });
@@ -54,10 +55,22 @@ test.each<[string, CallOverrides]>([
   const editedCall = buildCall({ id: pendingCall.id, ...overrides });
   const { phone, runtime } = await createTestPhone({ calls: [editedCall] });
 
-  const undoResult = undoRowDecision(runtime, { call: pendingCall, decision: 'billable' });
+  const undoResult = undoStatusChange(runtime, {
+    previousCalls: [pendingCall],
+    appliedStatus: 'billable',
+  });
 
   await expect(undoResult).rejects.toMatchObject({
     userMessage: 'Couldn’t undo — this call has changed since',
   });
   expect(await listStoredCalls(phone)).toEqual([editedCall]);
+});
+
+test('Undo leaves a call with no other edit unmodified', async () => {
+  const { phone, runtime } = await createTestPhone({ calls: [pendingCall] });
+  await decideCall(runtime, pendingCall, 'billable');
+
+  await undoStatusChange(runtime, { previousCalls: [pendingCall], appliedStatus: 'billable' });
+
+  expect(await listStoredCalls(phone)).toMatchObject([{ isUserModified: false }]);
 });
