@@ -1,9 +1,15 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
 import { authenticator } from '@/device/authenticator';
 
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual<object>('expo-local-authentication'),
   authenticateAsync: jest.fn(),
+  cancelAuthenticate: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
 
@@ -34,4 +40,13 @@ test.each([
   jest.mocked(authenticateAsync).mockResolvedValue(result);
 
   expect(await authenticator.authenticateUser('Unlock Callworth')).toBe(expectedResult);
+});
+
+test('cancels a prompt that never ended, and asks again', async () => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: 'app_cancel' });
+  jest.mocked(cancelAuthenticate).mockImplementation(async () => {
+    jest.mocked(authenticateAsync).mockResolvedValue({ success: true });
+  });
+
+  expect(await authenticator.authenticateUser('Unlock Callworth')).toBe(true);
 });

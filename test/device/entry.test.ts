@@ -92,7 +92,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-test('index.ts runs both tasks without evaluating a screen or exceljs', async () => {
+test('index.ts runs both tasks without evaluating a screen, exceljs, zod or date-fns format', async () => {
   const { repositories } = await setUpPhone();
 
   await import('@/index');
@@ -101,7 +101,11 @@ test('index.ts runs both tasks without evaluating a screen or exceljs', async ()
 
   const uiModulePaths = Object.keys(require.cache)
     .map((modulePath) => path.relative(process.cwd(), modulePath))
-    .filter((modulePath) => /^(app|components|hooks)\/|exceljs|@react-navigation/.test(modulePath));
+    .filter((modulePath) =>
+      /^(app|components|hooks)\/|exceljs|@react-navigation|\/zod\/|date-fns\/format\./.test(
+        modulePath,
+      ),
+    );
   expect(uiModulePaths).toEqual(['app/register-app.tsx']);
   expect(await repositories.calls.listCallsById(['call-1'])).toMatchObject([
     { status: 'billable', phoneNumberE164: '+12025550143', durationSec: 120 },
