@@ -9,7 +9,7 @@ import {
   selectImportsInRanges,
 } from '@/lib/db/call-import-rows';
 import type { ImportInRange, SourceKeyRange } from '@/lib/db/call-import-rows';
-import { buildCallUpserts } from '@/lib/db/call-rows';
+import { buildCallRowUpserts, buildTagLinkReplacements, sortCallsById } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
 import { callsTable } from '@/lib/db/schema/calls';
 import { excludedContactsTable, settingsTable, workHoursTable } from '@/lib/db/schema/settings';
@@ -72,8 +72,11 @@ export function createBackupRepository({ orm, executeBatch }: Database): BackupR
     async applyRestore(changes, onProgress) {
       const callStatements = await mapInBatches(
         changes.calls,
-        (calls) => buildCallUpserts(orm, calls),
+        (calls) => buildCallRowUpserts(orm, calls),
         onProgress,
+      );
+      const linkStatements = await mapInBatches(sortCallsById(changes.calls), (calls) =>
+        buildTagLinkReplacements(orm, calls),
       );
       const importStatements = await mapInBatches(changes.callImports, (callImports) =>
         buildCallImportInserts(orm, callImports),
@@ -85,6 +88,7 @@ export function createBackupRepository({ orm, executeBatch }: Database): BackupR
         ...buildClientNumberUpserts(orm, changes.clientNumbers),
         ...buildInserts(orm, excludedContactsTable, changes.excludedContacts),
         ...callStatements,
+        ...linkStatements,
         ...importStatements,
       ]);
     },

@@ -43,17 +43,32 @@ export async function attachTags<Fields>(
   }));
 }
 
-/** Returns the statements that insert or overwrite `calls` and their tag links. */
-export function buildCallUpserts(orm: Orm, calls: Call[]): Statement[] {
+export function buildCallRowUpserts(orm: Orm, calls: Call[]): Statement[] {
+  const callRows = calls.map((call) => ({ ...call, searchKey: createCallSearchKey(call) }));
+  return buildUpserts(orm, callsTable, callRows, callsTable.id);
+}
+
+/** In this order, each tag link is inserted next to the previous one in the indexes on `call_id`. */
+export function sortCallsById(calls: Call[]): Call[] {
+  return [...calls].sort((first, second) => (first.id < second.id ? -1 : 1));
+}
+
+export function buildTagLinkReplacements(orm: Orm, calls: Call[]): Statement[] {
   if (calls.length === 0) return [];
   const callIds = calls.map((call) => call.id);
-  const callRows = calls.map((call) => ({ ...call, searchKey: createCallSearchKey(call) }));
   const linkRows = calls.flatMap((call) =>
     call.tags.map((tag) => ({ callId: call.id, tagId: tag.id, tagKind: tag.kind })),
   );
   return [
-    ...buildUpserts(orm, callsTable, callRows, callsTable.id),
     orm.delete(callTagsTable).where(matchAnyValue(callTagsTable.callId, callIds)),
     ...buildInserts(orm, callTagsTable, linkRows),
+  ];
+}
+
+/** Returns the statements that insert or overwrite `calls` and their tag links. */
+export function buildCallUpserts(orm: Orm, calls: Call[]): Statement[] {
+  return [
+    ...buildCallRowUpserts(orm, calls),
+    ...buildTagLinkReplacements(orm, sortCallsById(calls)),
   ];
 }
