@@ -1,5 +1,12 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from '@/app/app-root';
 import type { Scenario } from '@/dev/data/scenario';
@@ -12,15 +19,14 @@ const WINDOW_METRICS = {
   insets: { top: 32, bottom: 16, left: 0, right: 0 },
 };
 
-/** The tab navigator sets its state once more after two chained timers, of 16 and 32 ms. */
-const TAB_TRANSITION_TIMEOUTS_MS = [20, 36];
-
 let queryNotificationCount = 0;
 notifyManager.setScheduler((notifyObservers) => {
   queryNotificationCount += 1;
   queueMicrotask(notifyObservers);
 });
 configure({ asyncUtilTimeout: 10_000 });
+// The library's own cleanup waits a tick first, in which a navigation timer can update the tree.
+afterEach(cleanupAsync);
 
 /** Runs `performStep`, then waits until the writes and queries that it starts have rendered. */
 export async function runStep(performStep: () => unknown) {
@@ -36,12 +42,6 @@ export async function runStep(performStep: () => unknown) {
   } while (previousCount !== queryNotificationCount);
 }
 
-async function waitForTabTransition() {
-  for (const timeoutMs of TAB_TRANSITION_TIMEOUTS_MS) {
-    await runStep(() => new Promise((resolve) => setTimeout(resolve, timeoutMs)));
-  }
-}
-
 /** Cold-starts the app on `phone`. */
 export async function launchApp(phone: FakePhone) {
   phone.stopApp();
@@ -52,7 +52,6 @@ export async function launchApp(phone: FakePhone) {
     </SafeAreaProvider>,
   );
   await runStep(yieldToEventLoop);
-  await waitForTabTransition();
 }
 
 /** Ends the app's process, as swiping it out of the recent apps does. */
@@ -79,7 +78,6 @@ export function pressButton(name: string | RegExp) {
 
 export async function openTab(name: 'Calls' | 'Reports' | 'Tags' | 'Settings') {
   await pressElement('tab', new RegExp(`^${name}`));
-  await waitForTabTransition();
 }
 
 /** Replaces the text of the input labelled `label`. */
