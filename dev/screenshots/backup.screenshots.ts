@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { buildTag } from '@/dev/data/builders';
 import type { Scenario } from '@/dev/data/scenario';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
+import type { Steps } from '@/dev/screenshots/define-screenshot';
+import { blockRepositoryMethod, failDatabaseWrites, openSettingsRow, openTab } from '@/dev/screenshots/steps';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/lib/backup/backup-format';
 import type { Backup } from '@/lib/backup/backup-format';
 import { convertCallToRecord, convertTagToRecord } from '@/lib/backup/backup-records';
@@ -63,32 +65,20 @@ async function openPreview(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Close' }).click({ trial: true });
 }
 
-/** Makes a repository method wait forever, so that the progress dialog stays open. */
-function blockRepositoryMethod(
-  page: Page,
-  methodName: 'listCallImports' | 'listTags' | 'applyRestore',
-): Promise<void> {
-  return page.evaluate(async (name) => {
-    const { repositories } = await window.phone.getRuntime();
-    repositories.backups[name] = () => new Promise<never>(() => undefined);
-  }, methodName);
-}
-
 function defineBackupScreenshot(
   name: string,
   scenario: Scenario,
-  performSteps?: (page: Page) => Promise<void>,
+  performSteps?: Steps,
 ): void {
   defineScreenshot(name, scenario, async (page) => {
-    await pressElement(page, 'tab', /^Settings/);
-    await pressElement(page, 'button', /Backup and restore/);
+    await openSettingsRow(page, 'Backup and restore');
     await page.getByRole('heading', { name: 'In the backup file' }).waitFor();
     await performSteps?.(page);
   });
 }
 
 defineScreenshot('backup-settings-row-due', createBackedUpScenario(OLD_BACKUP_AT), async (page) => {
-  await pressElement(page, 'tab', /^Settings/);
+  await openTab(page, 'Settings');
   await page.getByText('App lock').scrollIntoViewIfNeeded();
 });
 
@@ -99,7 +89,7 @@ defineBackupScreenshot('backup-due', createBackedUpScenario(OLD_BACKUP_AT));
 defineBackupScreenshot('backup-empty', {});
 
 defineBackupScreenshot('backup-progress', SAMPLE_DATA, async (page) => {
-  await blockRepositoryMethod(page, 'listCallImports');
+  await blockRepositoryMethod(page, 'backups', 'listCallImports');
   await pressElement(page, 'button', 'Back up now');
 });
 
@@ -116,12 +106,12 @@ defineBackupScreenshot('restore-merge', PARTIAL_DATA, openPreview);
 defineBackupScreenshot('restore-nothing-new', SAMPLE_DATA, openPreview);
 
 defineBackupScreenshot('restore-checking', {}, async (page) => {
-  await blockRepositoryMethod(page, 'listTags');
+  await blockRepositoryMethod(page, 'backups', 'listTags');
   await chooseFile(page);
 });
 
 defineBackupScreenshot('restore-progress', {}, async (page) => {
-  await blockRepositoryMethod(page, 'applyRestore');
+  await blockRepositoryMethod(page, 'backups', 'applyRestore');
   await chooseFile(page);
   await pressElement(page, 'button', 'Restore');
 });
@@ -134,7 +124,7 @@ defineBackupScreenshot('restore-done', {}, async (page) => {
 
 defineBackupScreenshot('restore-failed', {}, async (page) => {
   await chooseFile(page);
-  await page.evaluate(() => window.phone.store.setState({ shouldFailDatabaseWrites: true }));
+  await failDatabaseWrites(page);
   await pressElement(page, 'button', 'Restore');
   await page.getByText('Restore failed').waitFor();
 });

@@ -4,8 +4,8 @@ import type { CallOverrides } from '@/dev/data/builders';
 import { SAMPLE_CONTACTS, SAMPLE_TAGS } from '@/dev/data/sample-data';
 import type { Scenario } from '@/dev/data/scenario';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
-
-type Steps = (page: Page) => Promise<void>;
+import type { Steps } from '@/dev/screenshots/define-screenshot';
+import { failDatabaseWrites, pickValue, typeText } from '@/dev/screenshots/steps';
 
 const CALL_ID = 'edited-call';
 const { acme, advice, okafor } = SAMPLE_TAGS;
@@ -52,16 +52,6 @@ function createScenario(overrides: CallOverrides): Scenario {
 
 async function tapPrompt(page: Page): Promise<void> {
   await page.evaluate((callId) => window.phone.tapPrompt(callId), CALL_ID);
-}
-
-async function typeText(page: Page, label: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
-
-async function pickTime(page: Page, buttonName: RegExp, time: string): Promise<void> {
-  await pressElement(page, 'button', buttonName);
-  await page.getByLabel('Selected time').fill(time);
-  await pressElement(page, 'button', 'OK');
 }
 
 function defineConfirmScreenshot(
@@ -113,6 +103,22 @@ defineConfirmScreenshot('not-billable', { contactName: null, tags: [] }, (page) 
 defineConfirmScreenshot('remember-client', { tags: [] }, (page) =>
   pressElement(page, 'checkbox', 'Acme'),
 );
+defineConfirmScreenshot('new-client', { tags: [] }, async (page) => {
+  await pressElement(page, 'button', 'New client');
+  await typeText(page, 'Name', 'Raman Logistics');
+});
+defineConfirmScreenshot('new-project-error', {}, async (page) => {
+  await pressElement(page, 'button', 'New project or service');
+  await typeText(page, 'Name', 'Acme');
+  await pressElement(page, 'button', 'Add project');
+});
+defineConfirmScreenshot('client-search', {}, (page) =>
+  pressElement(page, 'button', 'More: choose a client'),
+);
+defineConfirmScreenshot('discard', {}, async (page) => {
+  await typeText(page, 'Note', 'Break clause');
+  await pressElement(page, 'button', 'Close');
+});
 defineConfirmScreenshot('override', {}, (page) => pressElement(page, 'button', 'Bill less time'));
 defineConfirmScreenshot('typed-override', {}, (page) =>
   pressElement(page, 'button', /^Billed time/),
@@ -121,7 +127,7 @@ defineConfirmScreenshot('uncertain', UNCERTAIN);
 defineConfirmScreenshot('no-duration', { ...UNCERTAIN, durationSec: 0 });
 defineConfirmScreenshot('long-values', LONG_VALUES);
 defineConfirmScreenshot('failed-save', {}, async (page) => {
-  await page.evaluate(() => window.phone.store.setState({ shouldFailDatabaseWrites: true }));
+  await failDatabaseWrites(page);
   await pressElement(page, 'button', /^Save as billable/);
 });
 defineScreenshot('confirm-deleted-call', SAMPLE_DATA, tapPrompt);
@@ -140,15 +146,19 @@ defineDetailScreenshot('long-values', { ...BILLABLE, ...LONG_VALUES });
 defineDetailScreenshot('changed', BILLABLE, (page) =>
   pressElement(page, 'button', 'Bill less time'),
 );
-defineDetailScreenshot('invalid-end', BILLABLE, (page) => pickTime(page, /^End,/, '02:51'));
+defineDetailScreenshot('invalid-end', BILLABLE, (page) => pickValue(page, /^End,/, '02:51'));
 defineDetailScreenshot('caller', BILLABLE, (page) => pressElement(page, 'button', 'Edit caller'));
 defineDetailScreenshot('tags', { tags: [] }, async (page) => {
   await pressElement(page, 'button', 'Add tags');
   await pressElement(page, 'checkbox', 'Acme');
 });
 defineDetailScreenshot('long-duration', BILLABLE, async (page) => {
-  await pickTime(page, /^Start,/, '02:10');
+  await pickValue(page, /^Start,/, '02:10');
   await pressElement(page, 'button', 'Save');
+});
+defineDetailScreenshot('failed-save', BILLABLE, async (page) => {
+  await failDatabaseWrites(page);
+  await pressElement(page, 'button', 'Mark completed');
 });
 defineDetailScreenshot('menu', BILLABLE, (page) => pressElement(page, 'button', 'More actions'));
 defineDetailScreenshot('split', BILLABLE, async (page) => {
@@ -170,7 +180,7 @@ async function fillManualEntry(page: Page): Promise<void> {
 defineManualScreenshot('empty');
 defineManualScreenshot('filled', fillManualEntry);
 defineManualScreenshot('errors', async (page) => {
-  await pickTime(page, /^Start time/, '18:00');
+  await pickValue(page, /^Start time/, '18:00');
   await pressElement(page, 'button', 'Save');
 });
 defineManualScreenshot('number-choice', async (page) => {
@@ -179,5 +189,12 @@ defineManualScreenshot('number-choice', async (page) => {
 });
 defineManualScreenshot('overlap', async (page) => {
   await fillManualEntry(page);
+  await pressElement(page, 'button', 'Save');
+});
+defineManualScreenshot('failed-save', async (page) => {
+  await fillManualEntry(page);
+  await pickValue(page, /^Start time/, '07:00');
+  await page.getByRole('button', { name: 'Bill more time' }).scrollIntoViewIfNeeded();
+  await failDatabaseWrites(page);
   await pressElement(page, 'button', 'Save');
 });

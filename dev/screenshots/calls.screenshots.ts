@@ -3,6 +3,7 @@ import { buildCall, buildTag } from '@/dev/data/builders';
 import { SAMPLE_TAGS } from '@/dev/data/sample-data';
 import type { Scenario } from '@/dev/data/scenario';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
+import { failDatabaseReads, failDatabaseWrites, openTab } from '@/dev/screenshots/steps';
 
 const LONG_PRESS_MS = 800;
 
@@ -68,7 +69,7 @@ defineScreenshot('calls-empty-not-billable', { calls: [buildCall()] }, (page) =>
 );
 defineScreenshot('calls-error', SAMPLE_DATA, async (page) => {
   await page.getByRole('button', { name: /^Dana/ }).waitFor();
-  await page.evaluate(() => window.phone.store.setState({ shouldFailDatabaseReads: true }));
+  await failDatabaseReads(page);
   await pressElement(page, 'tab', 'All');
 });
 defineScreenshot('calls-tracking-off', { permissions: { phoneState: 'denied' } });
@@ -94,6 +95,10 @@ for (const [name, distance] of [
 defineScreenshot('calls-undo', SAMPLE_DATA, (page) =>
   pressElement(page, 'button', 'Billable: Dana Whitlock'),
 );
+defineScreenshot('calls-failed-decision', SAMPLE_DATA, async (page) => {
+  await failDatabaseWrites(page);
+  await pressElement(page, 'button', 'Billable: Dana Whitlock');
+});
 defineScreenshot('calls-search', SAMPLE_DATA, (page) => searchCalls(page, 'sorensen'));
 defineScreenshot('calls-search-empty', SAMPLE_DATA, (page) => searchCalls(page, 'Zimmermann'));
 
@@ -113,6 +118,6 @@ defineScreenshot('calls-selection-delete', SAMPLE_DATA, async (page) => {
 });
 
 defineScreenshot('calls-filtered', SAMPLE_DATA, async (page) => {
-  await pressElement(page, 'tab', 'Reports');
+  await openTab(page, 'Reports');
   await pressElement(page, 'button', /^Acme,/);
 });

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 import { buildCall, buildTag } from '@/dev/data/builders';
 import type { Scenario } from '@/dev/data/scenario';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
+import type { Steps } from '@/dev/screenshots/define-screenshot';
+import { openSettingsRow, pickValue } from '@/dev/screenshots/steps';
 import { MAX_CALL_COUNTS } from '@/lib/export/export-options';
 
 const THREE_CURRENCY_CALLS = [
@@ -13,11 +15,10 @@ const THREE_CURRENCY_CALLS = [
 function defineExportScreenshot(
   name: string,
   scenario: Scenario,
-  performSteps?: (page: Page) => Promise<void>,
+  performSteps?: Steps,
 ): void {
   defineScreenshot(name, scenario, async (page) => {
-    await pressElement(page, 'tab', /^Settings/);
-    await pressElement(page, 'button', /Export data/);
+    await openSettingsRow(page, 'Export data');
     await page.getByRole('button', { name: 'Generate' }).waitFor();
     await performSteps?.(page);
   });
@@ -48,9 +49,7 @@ defineExportScreenshot('export-minimum-duration', SAMPLE_DATA, (page) =>
 
 defineExportScreenshot('export-invalid-filters', SAMPLE_DATA, async (page) => {
   await pressElement(page, 'checkbox', 'Billable');
-  await pressElement(page, 'button', /^End date/);
-  await page.getByLabel('Selected date').fill('2026-12-31');
-  await pressElement(page, 'button', 'OK');
+  await pickValue(page, /^End date/, '2026-12-31');
 });
 
 defineExportScreenshot(

@@ -6,9 +6,10 @@ import {
   THREE_CURRENCIES,
 } from '@/dev/screenshots/client-scenarios';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
+import { openTab } from '@/dev/screenshots/steps';
 
 async function openReport(page: Page, unit: 'Week' | 'Month' | 'Year' = 'Week'): Promise<void> {
-  await pressElement(page, 'tab', 'Reports');
+  await openTab(page, 'Reports');
   await pressElement(page, 'tab', unit);
 }
 
@@ -51,8 +52,3 @@ defineScreenshot(
   { calls: SAMPLE_DATA.calls.filter((call) => call.status === 'pending') },
   openReport,
 );
-defineScreenshot('reports-error', {}, async (page) => {
-  await openReport(page);
-  await page.evaluate(() => window.phone.store.setState({ shouldFailDatabaseReads: true }));
-  await pressElement(page, 'button', 'Previous week');
-});

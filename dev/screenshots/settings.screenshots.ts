@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { Scenario } from '@/dev/data/scenario';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
+import type { Steps } from '@/dev/screenshots/define-screenshot';
+import { failDatabaseWrites, openSettingsRow, openTab, pickValue } from '@/dev/screenshots/steps';
 
 const MISSING_PERMISSIONS: Scenario = {
   permissions: {
@@ -26,15 +28,12 @@ const EXCLUDED_CONTACTS: Scenario = {
 };
 
 async function openSettings(page: Page): Promise<void> {
-  await pressElement(page, 'tab', /^Settings/);
+  await openTab(page, 'Settings');
 }
 
 /** Returns the steps that press the Settings row titled `title`. */
-function createRowOpener(title: string): (page: Page) => Promise<void> {
-  return async (page) => {
-    await openSettings(page);
-    await pressElement(page, 'button', new RegExp(`^${title}`));
-  };
+function createRowOpener(title: string): Steps {
+  return (page) => openSettingsRow(page, title);
 }
 
 const openCallTracking = createRowOpener('Call tracking');
@@ -64,9 +63,13 @@ defineScreenshot('settings-tracking-blocked', MISSING_PERMISSIONS, async (page) 
 defineScreenshot('settings-work-hours', {}, openWorkHours);
 defineScreenshot('settings-work-hours-invalid', {}, async (page) => {
   await openWorkHours(page);
-  await pressElement(page, 'button', /^Wednesday start/);
-  await page.getByLabel('Selected time').fill('22:00');
-  await pressElement(page, 'button', 'OK');
+  await pickValue(page, /^Wednesday start/, '22:00');
+});
+defineScreenshot('settings-work-hours-failed-save', {}, async (page) => {
+  await openWorkHours(page);
+  await pressElement(page, 'switch', 'Saturday');
+  await failDatabaseWrites(page);
+  await pressElement(page, 'button', 'Save');
 });
 defineScreenshot('settings-work-hours-none', {}, async (page) => {
   await openWorkHours(page);

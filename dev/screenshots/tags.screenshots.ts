@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import { LARGE_AMOUNTS, NO_RATES, THREE_CURRENCIES } from '@/dev/screenshots/client-scenarios';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
+import { failDatabaseWrites, openTab, typeText } from '@/dev/screenshots/steps';
 
 async function openTags(page: Page): Promise<void> {
-  await pressElement(page, 'tab', 'Tags');
-}
-
-async function typeText(page: Page, label: string, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  await openTab(page, 'Tags');
 }
 
 async function openNewClientForm(page: Page): Promise<void> {
@@ -26,6 +23,10 @@ async function openClientForm(page: Page, name?: RegExp): Promise<void> {
 }
 
 defineScreenshot('tags-clients', THREE_CURRENCIES, openTags);
+defineScreenshot('tags-projects', SAMPLE_DATA, async (page) => {
+  await openTags(page);
+  await pressElement(page, 'tab', 'Projects');
+});
 defineScreenshot('tags-long-names', LARGE_AMOUNTS, openTags);
 defineScreenshot('tags-empty', {}, openTags);
 defineScreenshot('tags-search', SAMPLE_DATA, async (page) => {
@@ -42,6 +43,13 @@ defineScreenshot('tags-form-errors', SAMPLE_DATA, async (page) => {
   await openNewClientForm(page);
   await typeText(page, 'Name', 'acme');
   await typeText(page, 'Hourly rate', '1.200');
+  await pressElement(page, 'button', 'Save');
+});
+defineScreenshot('tags-form-failed-save', SAMPLE_DATA, async (page) => {
+  await openNewClientForm(page);
+  await pressElement(page, 'radio', 'Service');
+  await typeText(page, 'Name', 'Due diligence');
+  await failDatabaseWrites(page);
   await pressElement(page, 'button', 'Save');
 });
 defineScreenshot('tags-form-currency', SAMPLE_DATA, async (page) => {
