@@ -12,3 +12,12 @@ textarea {
 .__expo_fast_refresh {
   display: none !important;
 }
+
+/* For apply-font-scale.ts: react-native-web ignores the tab labels' maxFontSizeMultiplier. */
+:root {
+  --max-font-scale: 2;
+}
+
+a[role='tab'] {
+  --max-font-scale: 1.3;
+}

@@ -6,6 +6,7 @@ import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { TextField } from '@/components/ui/text-field';
 import { SAMPLE_CONTACTS } from '@/dev/data/sample-data';
 import type { FakePhone } from '@/dev/fakes/fake-phone';
@@ -13,7 +14,6 @@ import { placeCall } from '@/dev/fakes/place-call';
 import { DateTimeInput } from '@/dev/simulator/date-time-input';
 import { findWorkingTimeMs, parseInputValue } from '@/dev/simulator/simulator-time';
 import { startBackgroundTask } from '@/dev/simulator/start-background-task';
-import { SwitchRow } from '@/components/ui/switch-row';
 
 const DIRECTIONS = [
   { value: 'incoming', label: 'Incoming' },

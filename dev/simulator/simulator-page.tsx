@@ -32,6 +32,16 @@ function SideBySideLayout({ phone, panel }: LayoutProps): ReactNode {
 
 function DrawerLayout({ phone, panel }: LayoutProps): ReactNode {
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+
+  // A tap on a notification opens the app, which the drawer would cover.
+  useEffect(
+    () =>
+      phone.services.notifications.subscribeToResponses(({ type }) => {
+        if (type !== 'prompt_action') setIsDrawerOpen(false);
+      }),
+    [phone],
+  );
+
   return (
     <>
       <View className="flex-1">

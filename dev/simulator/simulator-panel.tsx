@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
@@ -28,27 +28,29 @@ export function SimulatorPanel({ phone, onReset }: SimulatorPanelProps): ReactNo
   }
 
   return (
-    <ScrollView
-      role="region"
-      aria-label="Simulator"
-      className="bg-surface"
-      contentContainerClassName="gap-4 p-5"
-    >
-      <Text role="heading" variant="sheetTitle">
-        Simulator
-      </Text>
-      <NotificationSection phone={phone} />
-      <CallSection phone={phone} />
-      <ProcessSection phone={phone} />
-      <Section title="Data">
-        <ChipGroup>
-          <Chip label="Replace with sample data" onPress={loadSampleData} />
-          <Chip label="Clear all data" onPress={() => onReset({ isFirstRun: true })} />
-        </ChipGroup>
-      </Section>
-      <ClockSection phone={phone} />
-      <PermissionSection phone={phone} />
-      <ConditionSection phone={phone} />
-    </ScrollView>
+    <View role="region" aria-label="Simulator" className="flex-1 bg-surface">
+      <ScrollView
+        className="max-h-[40%] shrink-0 grow-0 border-b border-border"
+        contentContainerClassName="gap-2 px-5 py-4"
+      >
+        <Text role="heading" variant="sheetTitle">
+          Simulator
+        </Text>
+        <NotificationSection phone={phone} />
+      </ScrollView>
+      <ScrollView contentContainerClassName="gap-4 px-5 py-3">
+        <CallSection phone={phone} />
+        <ProcessSection phone={phone} />
+        <Section title="Data">
+          <ChipGroup>
+            <Chip label="Replace with sample data" onPress={loadSampleData} />
+            <Chip label="Clear all data" onPress={() => onReset({ isFirstRun: true })} />
+          </ChipGroup>
+        </Section>
+        <ClockSection phone={phone} />
+        <PermissionSection phone={phone} />
+        <ConditionSection phone={phone} />
+      </ScrollView>
+    </View>
   );
 }
