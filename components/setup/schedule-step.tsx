@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { TrackingOffBanner } from '@/components/permissions/tracking-off-banner';
 import { ChoiceRow } from '@/components/settings/choice-row';
 import { IMPORT_SEGMENTS } from '@/components/settings/import-calls-sheet';
+import { IncrementRow } from '@/components/settings/increment-row';
 import { ReminderRow } from '@/components/settings/reminder-row';
 import { SetupCard } from '@/components/setup/setup-card';
 import { Button } from '@/components/ui/button';
@@ -26,7 +27,7 @@ export function ScheduleStep(): ReactNode {
 
   return (
     <SetupCard
-      title="When do you work?"
+      title="Your hours and billing"
       subtitle="You’re only asked about calls in work hours."
       footer={
         <Button label="Finish" isBusy={isFinishing} onPress={() => finishSetup(importDayCount)} />
@@ -35,6 +36,7 @@ export function ScheduleStep(): ReactNode {
       <DividedRows>
         <WorkHoursRow onPress={() => setIsEditorOpen(true)} />
         <ReminderRow />
+        <IncrementRow />
         {canImportCalls && (
           <ChoiceRow
             title="Import earlier calls"

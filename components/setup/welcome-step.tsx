@@ -20,7 +20,7 @@ export function WelcomeStep({ onContinue }: { onContinue(): void }): ReactNode {
     <SetupCard title="No timers to start" footer={footer}>
       <ListRow
         title="Calls time themselves"
-        subtitle="Who, when and how long, automatically."
+        subtitle="Who, when and how long."
         leading={<Tile icon="timer" color="green" />}
       />
       <ListRow

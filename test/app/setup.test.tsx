@@ -158,6 +158,27 @@ describe('schedule', () => {
   });
 });
 
+describe('"Allow all"', () => {
+  test('requests every permission', async () => {
+    const { phone } = await openPermissionsStep();
+
+    await pressButton('Allow all');
+
+    expect(phone.store.getState().permissions).toEqual(ALL_GRANTED);
+  });
+
+  test('continues after a refusal, and then says that tracking is off', async () => {
+    await openPermissionsStep({
+      phoneState: { permissionAnswers: { ...ALL_GRANTED, phoneState: 'denied' } },
+    });
+
+    await pressButton('Allow all');
+
+    expect(screen.getByLabelText('Contacts is allowed')).toBeOnTheScreen();
+    expect(screen.getByText('Call tracking is off')).toBeOnTheScreen();
+  });
+});
+
 describe('finishing', () => {
   test('opens Calls with every permission skipped', async () => {
     await openScheduleStep();
@@ -165,6 +186,16 @@ describe('finishing', () => {
     await pressButton('Finish');
 
     expect(screen.getByRole('tab', { name: 'Calls', selected: true })).toBeOnTheScreen();
+  });
+
+  test('bills the first call in the chosen increment', async () => {
+    const { phone } = await openScheduleStep({ permissions: ALL_GRANTED });
+    await pressElement('radio', '6 min');
+    await pressButton('Finish');
+
+    await runStep(() => placeCall(phone, { number: '+12025550143', durationSec: 420 }));
+
+    expect(screen.getByText('12 min')).toBeOnTheScreen();
   });
 
   test('does not show setup at the next launch', async () => {
