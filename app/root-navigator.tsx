@@ -18,7 +18,7 @@ import { TabNavigator } from '@/app/tab-navigator';
 import { TagFormScreen } from '@/app/tag-form';
 import { WorkHoursScreen } from '@/app/work-hours';
 import { ConfirmSheetHost } from '@/components/call-form/confirm-sheet-host';
-import { ConfirmationHost } from '@/components/ui/dialog';
+import { ConfirmationHost } from '@/components/ui/confirmation-host';
 import { OverlayProvider } from '@/components/ui/overlay';
 import { ToastHost } from '@/components/ui/toast';
 import type { Colors } from '@/constants/theme';

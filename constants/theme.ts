@@ -49,3 +49,6 @@ export const GUTTER = 18;
 export const CARD_GAP = 10;
 export const MAX_CONTENT_WIDTH = 640;
 export const MOTION_DURATION_MS = 180;
+export const MOTION_TIMING = { duration: MOTION_DURATION_MS };
+/** Delays a row's pressed style, so that the start of a scroll does not show it. */
+export const ROW_PRESS_DELAY_MS = 80;

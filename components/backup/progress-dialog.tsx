@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Dialog } from '@/components/ui/dialog';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { useBackHandler } from '@/hooks/use-back-handler';
-import { useColors } from '@/hooks/use-colors';
 
 interface ProgressDialogProps {
   title: string;
@@ -17,7 +17,6 @@ function ignoreDismissal(): void {
 }
 
 export function ProgressDialog({ title, progress }: ProgressDialogProps): ReactNode {
-  const colors = useColors();
   useBackHandler(true, ignoreDismissal);
 
   return (
@@ -26,7 +25,7 @@ export function ProgressDialog({ title, progress }: ProgressDialogProps): ReactN
         <Text color="muted" className="flex-1">
           Keep Callworth open until this finishes.
         </Text>
-        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Spinner />
       </View>
       <ProgressBar label={title} fraction={progress} />
     </Dialog>

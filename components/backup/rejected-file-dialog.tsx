@@ -19,8 +19,14 @@ export function RejectedFileDialog({
 
   const buttons = (
     <>
-      <Button label="Close" variant="outline" size="medium" className="grow" onPress={onClose} />
-      <Button label="Choose another" size="medium" className="grow" onPress={onChooseFile} />
+      <Button
+        label="Close"
+        variant="outline"
+        size="medium"
+        className="grow px-3"
+        onPress={onClose}
+      />
+      <Button label="Choose another" size="medium" className="grow px-3" onPress={onChooseFile} />
     </>
   );
   return (

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Text } from '@/components/ui/text';
-import type { ColorToken } from '@/constants/theme';
+import { Figure, FigureGroup } from '@/components/ui/figure';
+import type { FigureProps } from '@/components/ui/figure';
 import type { CallForm } from '@/hooks/use-call-form';
 import { useFormatter } from '@/hooks/use-locale';
 import { isBillableOrPending } from '@/lib/calls/call-transitions';
@@ -10,20 +9,10 @@ import type { Formatter } from '@/lib/format/formatter';
 
 const NO_VALUE = '—';
 
-interface Figure {
-  label: string;
-  value: string;
-  color: ColorToken;
-}
-
-function listFigures({ call, billing, errors }: CallForm, formatter: Formatter): Figure[] {
+function listFigures({ call, billing, errors }: CallForm, formatter: Formatter): FigureProps[] {
   if (errors.durationSec) return [{ label: 'Duration', value: NO_VALUE, color: 'muted' }];
 
-  const duration: Figure = {
-    label: 'Duration',
-    value: formatDuration(call.durationSec),
-    color: 'primary-text',
-  };
+  const duration = { label: 'Duration', value: formatDuration(call.durationSec) };
   if (!isBillableOrPending(call)) {
     return [duration, { label: 'Not billed', value: NO_VALUE, color: 'muted' }];
   }
@@ -31,7 +20,7 @@ function listFigures({ call, billing, errors }: CallForm, formatter: Formatter):
   const { billedSec, amount, hourlyRate } = billing;
   const isPreview = call.status === 'pending';
   const color = isPreview ? 'muted' : 'primary-text';
-  const figures: Figure[] = [
+  const figures: FigureProps[] = [
     duration,
     { label: isPreview ? 'If billable' : 'Billed', value: formatBilledTime(billedSec), color },
   ];
@@ -45,17 +34,10 @@ function listFigures({ call, billing, errors }: CallForm, formatter: Formatter):
 export function CallFigures({ form }: { form: CallForm }): ReactNode {
   const formatter = useFormatter();
   return (
-    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-      {listFigures(form, formatter).map(({ label, value, color }) => (
-        <View key={label} accessible className="max-w-full grow items-center">
-          <Text variant="headline" color={color} isNumeric>
-            {value}
-          </Text>
-          <Text variant="caption" color="muted">
-            {label}
-          </Text>
-        </View>
+    <FigureGroup>
+      {listFigures(form, formatter).map((figure) => (
+        <Figure key={figure.label} {...figure} />
       ))}
-    </View>
+    </FigureGroup>
   );
 }

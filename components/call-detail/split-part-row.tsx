@@ -7,19 +7,28 @@ import { getTagColorToken } from '@/constants/theme';
 import { useFormatter } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
 import { previewBilling } from '@/lib/billing/billing';
+import { formatDatedStart } from '@/lib/call-list/row-text';
 import type { Call } from '@/lib/calls/call';
 import { isBillableOrPending } from '@/lib/calls/call-transitions';
 import { formatBilling } from '@/lib/format/billing';
 import { formatDuration } from '@/lib/format/duration';
 import { findClient } from '@/lib/tags/tag';
 import { NO_CLIENT_LABEL } from '@/lib/tags/tag-labels';
+import type { LocalDate } from '@/lib/time/local-time';
 
-export function SplitPartRow({ part, icon }: { part: Call; icon: IconName }): ReactNode {
+interface SplitPartRowProps {
+  part: Call;
+  /** The date of the whole call. A part that starts on a later day shows its own. */
+  callDate: LocalDate;
+  icon: IconName;
+}
+
+export function SplitPartRow({ part, callDate, icon }: SplitPartRowProps): ReactNode {
   const formatter = useFormatter();
   const { roundingMinutes } = useSettings();
   const client = findClient(part.tags);
   const details = [
-    formatter.formatStartTime(part),
+    formatDatedStart(part, callDate, formatter),
     isBillableOrPending(part) && formatBilling(previewBilling(part, roundingMinutes), formatter),
   ];
 

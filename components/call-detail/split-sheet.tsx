@@ -71,8 +71,8 @@ export function SplitSheet({ call, onClose }: { call: Call; onClose(): void }): 
       </Field>
       {parts && (
         <RowCard>
-          <SplitPartRow icon="looks-one" part={parts[0]} />
-          <SplitPartRow icon="looks-two" part={parts[1]} />
+          <SplitPartRow icon="looks-one" part={parts[0]} callDate={call.localDate} />
+          <SplitPartRow icon="looks-two" part={parts[1]} callDate={call.localDate} />
         </RowCard>
       )}
       <Text variant="caption" color="muted">

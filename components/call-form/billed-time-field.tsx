@@ -9,18 +9,15 @@ import { PickerButton } from '@/components/ui/picker-button';
 import { Text } from '@/components/ui/text';
 import type { CallForm } from '@/hooks/use-call-form';
 import { roundUpDurationSec } from '@/lib/billing/billing';
-import type { Billing, RoundingMinutes } from '@/lib/billing/billing';
+import type { Billing } from '@/lib/billing/billing';
 import {
   changeBilledTime,
   getNextBilledSec,
   getPreviousBilledSec,
 } from '@/lib/call-editing/billed-override';
 import { billedMinutesSchema, MAX_DURATION_SEC } from '@/lib/call-editing/call-schemas';
+import { formatIncrement } from '@/lib/format/billing';
 import { formatBilledTime } from '@/lib/format/duration';
-
-function describeRounding(roundingMinutes: RoundingMinutes): string {
-  return roundingMinutes === 0 ? 'Not rounded' : `In ${roundingMinutes}-minute steps`;
-}
 
 /** The reset replaces the caption: a row of its own would move a sheet's stepper between taps. */
 function BilledTimeLabel({ form }: { form: CallForm }): ReactNode {
@@ -30,7 +27,7 @@ function BilledTimeLabel({ form }: { form: CallForm }): ReactNode {
       <View>
         <Text variant="rowTitle">Billed time</Text>
         <Text variant="caption" color="muted">
-          {describeRounding(billing.roundingMinutes)}
+          {formatIncrement(billing.roundingMinutes)}
         </Text>
       </View>
     );

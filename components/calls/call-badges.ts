@@ -8,6 +8,7 @@ import {
   UNCERTAIN_DURATION_LABEL,
 } from '@/lib/calls/call-labels';
 import { findClient } from '@/lib/tags/tag';
+import { NO_CLIENT_LABEL } from '@/lib/tags/tag-labels';
 
 type CallBadge = ComponentProps<typeof Badge>;
 
@@ -37,7 +38,7 @@ const ACCURACY_BADGES: Record<DurationAccuracy, CallBadge | null> = {
 };
 
 const COMPLETED_BADGE: CallBadge = { label: 'Completed', tone: 'success', icon: 'done-all' };
-const NO_CLIENT_BADGE: CallBadge = { label: 'No client', tone: 'warning', icon: 'person-off' };
+const NO_CLIENT_BADGE: CallBadge = { label: NO_CLIENT_LABEL, tone: 'warning', icon: 'person-off' };
 
 function getStatusBadge(
   { status, suppressReason, completed }: Call,
@@ -52,11 +53,14 @@ function getStatusBadge(
   };
 }
 
+export function needsClient(call: Call, listKind: ListKind): boolean {
+  return listKind === 'review' && call.status === 'billable' && !findClient(call.tags);
+}
+
 export function listCallBadges(call: Call, listKind: ListKind): CallBadge[] {
-  const needsClient = listKind === 'review' && call.status === 'billable' && !findClient(call.tags);
   return [
     ACCURACY_BADGES[call.durationAccuracy],
-    needsClient ? NO_CLIENT_BADGE : null,
+    needsClient(call, listKind) ? NO_CLIENT_BADGE : null,
     getStatusBadge(call, listKind),
   ].filter((badge) => badge !== null);
 }

@@ -5,14 +5,17 @@ import type { ListKind } from '@/components/calls/call-badges';
 import { CallerTile, DIRECTION_ICONS } from '@/components/calls/caller-tile';
 import { TagBadge } from '@/components/tags/tag-badge';
 import { Badge } from '@/components/ui/badge';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { ROW_PRESS_DELAY_MS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter, useLocale } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
 import { formatDatedStart, formatRowBilling } from '@/lib/call-list/row-text';
 import type { Call } from '@/lib/calls/call';
 import { DIRECTION_LABELS } from '@/lib/calls/call-labels';
+import { isBillableOrPending } from '@/lib/calls/call-transitions';
 import { formatDuration } from '@/lib/format/duration';
 
 const SELECT_ACTIONS = [{ name: 'longpress', label: 'Select' }];
@@ -63,11 +66,11 @@ export function CallSummary({ call, listKind, isSelected, onToggle }: CallSummar
   const formatter = useFormatter();
   const { today } = useLocale();
   const { roundingMinutes } = useSettings();
+  const hasLargeText = useHasLargeText();
 
   const isSelecting = isSelected !== undefined;
   const isManual = call.source === 'manual';
-  const showsBilling =
-    listKind === 'review' || call.status === 'pending' || call.status === 'billable';
+  const showsBilling = listKind === 'review' || isBillableOrPending(call);
   const caller = formatter.formatCaller(call);
   const duration = formatDuration(call.durationSec);
   const start =
@@ -93,6 +96,7 @@ export function CallSummary({ call, listKind, isSelected, onToggle }: CallSummar
       aria-label={labelParts.filter((part) => part !== null).join(', ')}
       accessibilityActions={toggleCall && SELECT_ACTIONS}
       onAccessibilityAction={toggleCall}
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       onPress={
         isSelecting ? toggleCall : () => navigation.navigate('CallDetail', { callId: call.id })
       }
@@ -103,7 +107,7 @@ export function CallSummary({ call, listKind, isSelected, onToggle }: CallSummar
         {isSelecting ? <SelectionMark isSelected={isSelected} /> : <CallerTile call={call} />}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="rowTitle" numberOfLines={1} className="flex-1">
+            <Text variant="rowTitle" numberOfLines={hasLargeText ? 2 : 1} className="flex-1">
               {caller}
             </Text>
             <Text variant="rowTitle" isNumeric className="font-inter-bold">

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { ReopenCallsButton } from '@/components/calls/reopen-calls-button';
 import { SelectionHeader } from '@/components/calls/selection-header';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -43,7 +44,15 @@ function ReviewBadge(): ReactNode {
 }
 
 function TitleRow({ controls }: { controls: CallListControls }): ReactNode {
-  if (controls.selection.isActive) return <SelectionHeader selection={controls.selection} />;
+  const { selection, tab } = controls;
+  if (selection.isActive) {
+    return (
+      <SelectionHeader
+        selection={selection}
+        actions={tab !== 'pending' && <ReopenCallsButton selection={selection} />}
+      />
+    );
+  }
   if (controls.isSearchOpen) {
     return (
       <HeaderRow>

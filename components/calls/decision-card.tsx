@@ -9,7 +9,7 @@ import { CallCard } from '@/components/calls/call-card';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { MOTION_DURATION_MS } from '@/constants/theme';
+import { MOTION_TIMING } from '@/constants/theme';
 import { useCallDecision } from '@/hooks/use-call-decision';
 import { useListMotion } from '@/hooks/use-call-list-motion';
 import { useFormatter } from '@/hooks/use-locale';
@@ -19,7 +19,6 @@ import { STATUS_LABELS } from '@/lib/calls/call-labels';
 /** A drag is a swipe or a scroll, whichever axis reaches this distance first. */
 const SWIPE_START_DISTANCE = 16;
 const SWIPE_DECISION_DISTANCE = 96;
-const SLIDE_TIMING = { duration: MOTION_DURATION_MS };
 
 const SWIPES = {
   billable: { direction: 1, icon: 'check', panelClassName: 'items-start bg-primary' },
@@ -102,9 +101,9 @@ export function DecisionCard({ call, isSelected, children }: DecisionCardProps):
   const decideCall = useCallDecision(call, {
     startExit: (decision) => {
       startMotion();
-      offsetX.set(withTiming(SWIPES[decision].direction * width.get(), SLIDE_TIMING));
+      offsetX.set(withTiming(SWIPES[decision].direction * width.get(), MOTION_TIMING));
     },
-    cancelExit: () => offsetX.set(withTiming(0, SLIDE_TIMING)),
+    cancelExit: () => offsetX.set(withTiming(0, MOTION_TIMING)),
   });
 
   const swipeGesture = Gesture.Pan()
@@ -120,7 +119,7 @@ export function DecisionCard({ call, isSelected, children }: DecisionCardProps):
       if (isReleased && Math.abs(translationX) >= SWIPE_DECISION_DISTANCE) {
         scheduleOnRN(decideCall, translationX > 0 ? 'billable' : 'not_billable');
       } else {
-        offsetX.set(withTiming(0, SLIDE_TIMING));
+        offsetX.set(withTiming(0, MOTION_TIMING));
       }
     });
 

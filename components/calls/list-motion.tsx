@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ViewProps, ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import { MOTION_DURATION_MS } from '@/constants/theme';
+import { MOTION_TIMING } from '@/constants/theme';
 import {
   ListMotionContext,
   useCreateListMotion,
@@ -58,7 +58,7 @@ export function SlidingCell({ index, style, ...viewProps }: SlidingCellProps): R
       'worklet';
       if (remainingMs.get() === 0) return;
       offsetY.set(offsetY.get() + distance);
-      offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+      offsetY.set(withTiming(0, MOTION_TIMING));
     });
   }, [index, offsetY, remainingMs, top]);
 

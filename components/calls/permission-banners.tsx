@@ -1,26 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TrackingOffBanner } from '@/components/permissions/tracking-off-banner';
 import { Banner } from '@/components/ui/banner';
 import { useLatestPendingCall } from '@/hooks/use-call-list';
 import { openConfirmSheet } from '@/hooks/use-confirm-sheet';
 import { useFormatter, useLocale } from '@/hooks/use-locale';
-import { usePermissions, useRequestPermission } from '@/hooks/use-permissions';
+import { usePermissions } from '@/hooks/use-permissions';
 import { formatDatedStart } from '@/lib/call-list/row-text';
-
-function TrackingOffBanner(): ReactNode {
-  const requestPermission = useRequestPermission();
-  return (
-    <View className="pb-2.5">
-      <Banner
-        tone="warning"
-        icon="phone-disabled"
-        title="Call tracking is off"
-        message="You can still add calls by hand."
-        action={{ label: 'Turn on', onPress: () => requestPermission.runAction('phoneState') }}
-      />
-    </View>
-  );
-}
 
 /** Replaces the prompt notification, for the latest pending call. */
 function PendingCallBanner(): ReactNode {
@@ -46,7 +32,11 @@ export function PermissionBanners(): ReactNode {
   const { phoneState, notifications } = usePermissions();
   return (
     <>
-      {phoneState !== 'granted' && <TrackingOffBanner />}
+      {phoneState !== 'granted' && (
+        <View className="pb-2.5">
+          <TrackingOffBanner />
+        </View>
+      )}
       {notifications !== 'granted' && <PendingCallBanner />}
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { HeaderRow } from '@/components/ui/screen-header';
@@ -39,16 +40,14 @@ export function SelectionHeader({ selection, actions }: SelectionHeaderProps): R
           className="-ml-2"
           onPress={selection.clearSelection}
         />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="stackTitle"
-          numberOfLines={1}
-          className="flex-1"
-        >
-          {`${formatInteger(selection.callIds.size)} selected`}
-        </Text>
-        {actions}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text
+            role="heading"
+            accessibilityLiveRegion="polite"
+            variant="stackTitle"
+          >{`${formatInteger(selection.callIds.size)} selected`}</Text>
+          {actions}
+        </View>
         <IconButton
           icon="delete-outline"
           label="Delete selected calls"

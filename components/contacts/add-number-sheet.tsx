@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { NameField } from '@/components/call-form/caller-fields';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
@@ -83,9 +84,7 @@ export function AddNumberSheet({
         onSubmitEditing={submitTypedNumber}
       />
       {hasNameField && (
-        <TextField
-          label="Name (optional)"
-          autoCapitalize="words"
+        <NameField
           returnKeyType="done"
           value={typedName}
           onChangeText={setTypedName}

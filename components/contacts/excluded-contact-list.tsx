@@ -10,12 +10,12 @@ import { useFormatter } from '@/hooks/use-locale';
 import { showToast } from '@/hooks/use-toast';
 import type { ExcludedContact } from '@/lib/settings/excluded-contact';
 
-interface ExcludedNumberRowProps {
+interface ExcludedContactRowProps {
   contact: ExcludedContact;
   onRemove(contact: ExcludedContact): void;
 }
 
-function ExcludedNumberRow({ contact, onRemove }: ExcludedNumberRowProps): ReactNode {
+function ExcludedContactRow({ contact, onRemove }: ExcludedContactRowProps): ReactNode {
   const number = useFormatter().formatPhoneNumber(contact.phoneNumberE164);
   const hasName = contact.label !== '';
 
@@ -67,7 +67,7 @@ export function ExcludedContactList({ contacts }: { contacts: ExcludedContact[] 
       </Text>
       <RowCard>
         {contacts.map((contact) => (
-          <ExcludedNumberRow key={contact.id} contact={contact} onRemove={removeContact} />
+          <ExcludedContactRow key={contact.id} contact={contact} onRemove={removeContact} />
         ))}
       </RowCard>
     </>

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FilteredCallsWarning } from '@/components/export/filtered-calls-warning';
-import { PendingCallsWarning } from '@/components/export/pending-calls-warning';
 import { PreviewSummary } from '@/components/export/preview-summary';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -15,9 +13,11 @@ export function ExportFooter({ options }: { options: ExportOptions }): ReactNode
 
   return (
     <>
-      <FilteredCallsWarning options={options} />
-      <PendingCallsWarning options={options} />
-      <View aria-live="polite" className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View
+        aria-live="polite"
+        collapsable={false}
+        className="flex-row flex-wrap items-center justify-between gap-x-3"
+      >
         <PreviewSummary query={previewQuery} />
       </View>
       {exportCalls.isPending && (

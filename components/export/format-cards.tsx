@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useFontScale } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -14,6 +15,9 @@ const FORMAT_DETAILS: Record<ExportFormat, { icon: IconName; title: string; purp
   pdf: { icon: 'picture-as-pdf', title: 'Unlogged calls PDF', purpose: 'For your records' },
 };
 
+/** At the default font size. Where two do not fit, the cards stack. */
+const MIN_CARD_WIDTH = 96;
+
 interface FormatCardProps {
   format: ExportFormat;
   isSelected: boolean;
@@ -22,6 +26,7 @@ interface FormatCardProps {
 
 function FormatCard({ format, isSelected, onPress }: FormatCardProps): ReactNode {
   const colors = useColors();
+  const fontScale = useFontScale();
   const { icon, title, purpose } = FORMAT_DETAILS[format];
   const iconColor = isSelected ? 'primary' : 'muted';
   const style = isSelected
@@ -35,7 +40,8 @@ function FormatCard({ format, isSelected, onPress }: FormatCardProps): ReactNode
       aria-label={title}
       accessibilityHint={purpose}
       onPress={() => onPress()}
-      className="flex-1 rounded-card bg-surface active:opacity-70"
+      className="shrink grow rounded-card bg-surface active:opacity-70"
+      style={{ flexBasis: MIN_CARD_WIDTH * fontScale }}
     >
       <View className="grow rounded-card border p-3" style={style}>
         <View className="mb-1.5 flex-row items-center justify-between">
@@ -53,7 +59,12 @@ function FormatCard({ format, isSelected, onPress }: FormatCardProps): ReactNode
 
 export function FormatCards({ options, changeOptions }: ExportForm): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Format" className="flex-row gap-2.5">
+    <View
+      role="radiogroup"
+      aria-label="Format"
+      collapsable={false}
+      className="flex-row flex-wrap gap-2.5"
+    >
       {EXPORT_FORMATS.map((format) => (
         <FormatCard
           key={format}

@@ -11,6 +11,9 @@ export function PdfContentsCard(): ReactNode {
           Every pending, not billable and suppressed call in these dates, with the number of calls
           and the total minutes.
         </Text>
+        <Text variant="caption" color="muted">
+          A call is suppressed when it’s outside your work hours or with an excluded contact.
+        </Text>
       </OptionGroup>
     </Card>
   );

@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PermissionDetails } from '@/components/permissions/permission-details';
 import { Button } from '@/components/ui/button';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Tile } from '@/components/ui/tile';
 import { usePermissions } from '@/hooks/use-permissions';
 import type { PermissionName } from '@/lib/services';
-
-/** Large text widens the button. Beyond this width it moves below the title, which would break. */
-const MAX_INLINE_CONTROL_WIDTH = 84;
 
 interface PermissionControlProps {
   permission: PermissionDetails;
@@ -44,8 +41,9 @@ interface PermissionRowProps extends PermissionControlProps {
 }
 
 export function PermissionRow({ permission, subtitle, onRequest }: PermissionRowProps): ReactNode {
-  const [controlWidth, setControlWidth] = useState(0);
-  const isStacked = controlWidth > MAX_INLINE_CONTROL_WIDTH;
+  const status = usePermissions()[permission.name];
+  // Beside a button with large text, the title would break inside a word.
+  const isStacked = useHasLargeText() && status !== 'granted';
 
   return (
     <View className={isStacked ? 'items-end pb-2' : 'flex-row items-center gap-3'}>
@@ -56,10 +54,7 @@ export function PermissionRow({ permission, subtitle, onRequest }: PermissionRow
           leading={<Tile icon={permission.icon} color={permission.color} />}
         />
       </View>
-      <View
-        className="py-1"
-        onLayout={({ nativeEvent }) => setControlWidth(nativeEvent.layout.width)}
-      >
+      <View className="py-1">
         <PermissionControl permission={permission} onRequest={onRequest} />
       </View>
     </View>

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FigureCard } from '@/components/reports/figure-card';
+import { useFontScale } from '@/components/ui/font-scale';
 import { CARD_GAP, MAX_CONTENT_WIDTH } from '@/constants/theme';
 import { useFormatter, useLocale } from '@/hooks/use-locale';
 import type { Report } from '@/lib/reports/report';
@@ -36,7 +37,7 @@ function calculateLayout(
 export function FigureCards({ report }: { report: Report }): ReactNode {
   const { today } = useLocale();
   const formatter = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [rowWidth, setRowWidth] = useState(MAX_CONTENT_WIDTH);
 
   const { earnings, billedTime, callCount } = formatReportFigures(report, formatter, today);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { Segment } from '@/components/ui/segmented-control';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
-import { useColors } from '@/hooks/use-colors';
 import type { PeriodSelection } from '@/hooks/use-report-period';
 import type { PeriodUnit } from '@/lib/time/period';
 
@@ -21,7 +21,6 @@ interface PeriodPickerProps {
 }
 
 export function PeriodPicker({ selection, title, isLoading }: PeriodPickerProps): ReactNode {
-  const colors = useColors();
   const { unit } = selection.period;
 
   return (
@@ -33,20 +32,25 @@ export function PeriodPicker({ selection, title, isLoading }: PeriodPickerProps)
         value={unit}
         onChange={selection.selectUnit}
       />
-      <View className="-mx-1 min-h-[52px] flex-row items-center gap-2">
+      <View className="-mx-1 min-h-[52px] flex-row items-center gap-1">
         <IconButton
           icon="chevron-left"
           label={`Previous ${unit}`}
           variant="plain"
           onPress={selection.selectPrevious}
         />
-        <View className="flex-1 items-end">
-          {isLoading && <ActivityIndicator aria-label="Loading" color={colors.primary} />}
+        <View className="shrink-[100] grow basis-11 items-end pr-1">
+          {isLoading && <Spinner label="Loading" />}
         </View>
-        <Text role="heading" aria-live="polite" variant="rowTitle" className="shrink text-center">
+        <Text
+          role="heading"
+          accessibilityLiveRegion="polite"
+          variant="rowTitle"
+          className="shrink text-center"
+        >
           {title}
         </Text>
-        <View className="min-w-10 flex-1 items-end">
+        <View className="grow basis-11 items-end pr-1">
           {!selection.isCurrent && (
             <IconButton
               icon="today"

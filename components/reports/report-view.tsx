@@ -35,7 +35,7 @@ export function ReportView({ report }: { report: Report }): ReactNode {
         <EmptyState
           icon="bar-chart"
           title={`No billable calls for this ${unit}`}
-          message={`Mark a call Billable and it adds up here, or choose another ${unit}.`}
+          message={`Mark a call billable and it adds up here, or choose another ${unit}.`}
         />
       </>
     );

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FractionBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { getTagColorToken } from '@/constants/theme';
+import { getTagColorToken, ROW_PRESS_DELAY_MS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter, useLocale } from '@/hooks/use-locale';
@@ -50,6 +50,7 @@ function TagTotalsRow({ totals, maxBilledSec, period }: TagTotalsRowProps): Reac
     <Pressable
       role="button"
       aria-label={[name, timeText, ...amountTexts].join(', ')}
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       onPress={openCalls}
       className="min-h-12 justify-center gap-1.5 py-2 active:opacity-60"
     >

@@ -14,13 +14,7 @@ interface ReviewHeaderProps {
 export function ReviewHeader({ reviewCount = 0, selection }: ReviewHeaderProps): ReactNode {
   const selectAll = useSelectAll(selection);
   const selectAllButton = (
-    <Button
-      label="Select all"
-      variant="text"
-      size="small"
-      className="max-w-[36%] px-1.5"
-      onPress={selectAll}
-    />
+    <Button label="Select all" variant="text" size="small" className="px-1.5" onPress={selectAll} />
   );
 
   if (selection.isActive)

@@ -23,7 +23,7 @@ function NoClientBanner({ callCount }: { callCount: number }): ReactNode {
         tone="warning"
         icon="person-off"
         title={`${formatCount(callCount, 'billable call')} without a client`}
-        message="Open a call to choose who pays for it."
+        message="Choose who pays before you complete."
       />
     </View>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { CallerTile } from '@/components/calls/caller-tile';
-import { RowCard } from '@/components/ui/card';
+import { Card, RowCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { QueryView } from '@/components/ui/query-view';
+import { InlineQueryFallback } from '@/components/ui/query-view';
 import { Tile } from '@/components/ui/tile';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter, useLocale } from '@/hooks/use-locale';
@@ -38,9 +38,16 @@ function LastCallRow({ call }: { call: Call | null }): ReactNode {
 
 export function LastCallCard(): ReactNode {
   const query = useLastTrackedCall();
+  if (query.data === undefined) {
+    return (
+      <Card className="py-3">
+        <InlineQueryFallback query={query} />
+      </Card>
+    );
+  }
   return (
     <RowCard>
-      <QueryView query={query}>{(call) => <LastCallRow call={call} />}</QueryView>
+      <LastCallRow call={query.data} />
     </RowCard>
   );
 }

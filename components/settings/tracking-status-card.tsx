@@ -14,7 +14,7 @@ export function TrackingStatusCard(): ReactNode {
     <Card className="flex-row items-center gap-3.5">
       <Tile icon={icon} color={color} size={56} />
       <View className="flex-1 gap-0.5">
-        <Text role="heading" aria-live="polite" variant="sheetTitle" color={color}>
+        <Text role="heading" accessibilityLiveRegion="polite" variant="sheetTitle" color={color}>
           {title}
         </Text>
         <Text color="muted">{message}</Text>

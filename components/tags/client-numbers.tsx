@@ -54,7 +54,7 @@ export function ClientNumbers({ summary }: { summary: ClientSummary }): ReactNod
             leading={<Tile icon="call" color={getTagColorToken(client.colour)} />}
             control={
               <IconButton
-                icon="close"
+                icon="remove-circle-outline"
                 label={`Remove ${formatPhoneNumber(phoneNumberE164)}`}
                 variant="muted"
                 className="-mr-2"

@@ -2,25 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TagTile } from '@/components/tags/tag-tile';
 import { Card, Divider } from '@/components/ui/card';
+import { Figure, FigureGroup } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-locale';
 import { useSettings } from '@/hooks/use-settings';
 import { getCurrentTerms } from '@/lib/billing/billing';
+import { formatIncrement } from '@/lib/format/billing';
+import { formatInteger } from '@/lib/format/count';
 import { formatTotalTime } from '@/lib/format/duration';
 import type { ClientSummary } from '@/lib/tags/client-summary';
-
-function MonthFigure({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <View accessible aria-label={`${label}, ${value}`} className="max-w-full grow items-center">
-      <Text variant="headline" color="primary-text" isNumeric>
-        {value}
-      </Text>
-      <Text variant="caption" color="muted">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 export function ClientSummaryCard({ summary }: { summary: ClientSummary }): ReactNode {
   const formatter = useFormatter();
@@ -42,26 +32,24 @@ export function ClientSummaryCard({ summary }: { summary: ClientSummary }): Reac
             </Text>
           )}
           <Text variant="caption" color="muted">
-            {roundingMinutes === 0
-              ? 'Billed to the second'
-              : `Billed in ${roundingMinutes}-minute steps`}
+            Billed {formatIncrement(roundingMinutes).toLowerCase()}
           </Text>
         </View>
       </View>
       <Divider />
-      <View className="flex-row flex-wrap gap-3">
-        <MonthFigure label="Billed this month" value={formatTotalTime(monthTotals.billedSec)} />
+      <FigureGroup>
+        <Figure label="Billed this month" value={formatTotalTime(monthTotals.billedSec)} />
         {monthTotals.amounts.map((amount) => (
-          <MonthFigure
+          <Figure
             key={amount.currency}
             label="Earned this month"
             value={formatter.formatMoney(amount)}
           />
         ))}
         {monthTotals.amounts.length === 0 && (
-          <MonthFigure label="Billable calls this month" value={String(monthTotals.callCount)} />
+          <Figure label="Billable calls this month" value={formatInteger(monthTotals.callCount)} />
         )}
-      </View>
+      </FigureGroup>
     </Card>
   );
 }

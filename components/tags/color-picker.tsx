@@ -40,7 +40,12 @@ interface ColorPickerProps {
 
 export function ColorPicker({ colour, onChange }: ColorPickerProps): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Color" className="-mx-1 flex-row flex-wrap">
+    <View
+      role="radiogroup"
+      aria-label="Color"
+      collapsable={false}
+      className="-mx-1 flex-row flex-wrap"
+    >
       {TAG_COLOR_TOKENS.map((token) => (
         <ColorSwatch
           key={token}

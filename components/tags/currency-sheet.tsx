@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
+import { ROW_PRESS_DELAY_MS } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { searchCurrencies } from '@/lib/billing/currencies';
 import type { Currency } from '@/lib/billing/currencies';
@@ -28,6 +29,7 @@ function CurrencyRow({ currency, isSelected, onSelect }: CurrencyRowProps): Reac
       role="radio"
       aria-label={`${name}, ${code}`}
       aria-checked={isSelected}
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       onPress={() => onSelect(code)}
       className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
     >
@@ -64,7 +66,7 @@ export function CurrencySheet({ selectedCode, onSelect, onClose }: CurrencySheet
           message="Try a name such as Euro, or a code such as EUR."
         />
       )}
-      <View role="radiogroup" aria-label="Currencies">
+      <View role="radiogroup" aria-label="Currencies" collapsable={false}>
         <DividedRows>
           {currencies.map((currency) => (
             <CurrencyRow

@@ -42,7 +42,7 @@ export function TagKindField({ kind, usage, onChange }: TagKindFieldProps): Reac
     <Field label="Kind">
       <SegmentedControl label="Kind" segments={KIND_SEGMENTS} value={kind} onChange={onChange} />
       {warning !== null && (
-        <View aria-live="polite" className="pt-1">
+        <View aria-live="polite" collapsable={false} className="pt-1">
           <Banner tone="warning" icon="warning-amber" title={warning} />
         </View>
       )}

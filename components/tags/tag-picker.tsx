@@ -7,9 +7,9 @@ import type { TagSelectionProps } from '@/components/tags/tag-chips';
 import { TagSearchSheet } from '@/components/tags/tag-search-sheet';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import { Overlay } from '@/components/ui/overlay';
-import { QueryFallback } from '@/components/ui/query-view';
+import { InlineQueryFallback } from '@/components/ui/query-view';
 import { useTagUsages } from '@/hooks/use-tags';
-import type { Tag } from '@/lib/tags/tag';
+import type { Tag, TagUsage } from '@/lib/tags/tag';
 import { filterTagUsages, includesTag, selectSuggestedTags } from '@/lib/tags/tag-selection';
 
 const SUGGESTED_TAG_COUNT = 3;
@@ -19,6 +19,19 @@ interface TagPickerProps extends TagSelectionProps {
   noun: string;
   kinds: TagKindList;
   canCreate?: boolean;
+}
+
+/** Clients come before other kinds, since an export is usually for one client's invoice. */
+function listChipTags(usages: TagUsage[], selectedTags: Tag[]): Tag[] {
+  // A single remaining tag needs no more room than the More chip.
+  if (usages.length <= SUGGESTED_TAG_COUNT + 1) return selectSuggestedTags(usages, [], Infinity);
+
+  const clientUsages = filterTagUsages(usages, ['client']);
+  const otherUsages = filterTagUsages(usages, ['project', 'service']);
+  return [
+    ...selectSuggestedTags(clientUsages, selectedTags, SUGGESTED_TAG_COUNT),
+    ...selectSuggestedTags(otherUsages, selectedTags, SUGGESTED_TAG_COUNT - clientUsages.length),
+  ];
 }
 
 /** Chips for the selected and most used tags, with a search for the rest. */
@@ -31,10 +44,10 @@ export function TagPicker({
 }: TagPickerProps): ReactNode {
   const usagesQuery = useTagUsages();
   const [openSheet, setOpenSheet] = useState<'search' | 'new' | null>(null);
-  if (!usagesQuery.data) return <QueryFallback query={usagesQuery} />;
+  if (!usagesQuery.data) return <InlineQueryFallback query={usagesQuery} />;
 
   const usages = filterTagUsages(usagesQuery.data, kinds);
-  const suggestedTags = selectSuggestedTags(usages, selectedTags, SUGGESTED_TAG_COUNT);
+  const suggestedTags = listChipTags(usages, selectedTags);
 
   function closeSheet(): void {
     setOpenSheet(null);

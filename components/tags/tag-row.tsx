@@ -4,6 +4,7 @@ import { TagTile } from '@/components/tags/tag-tile';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { ROW_PRESS_DELAY_MS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFormatter } from '@/hooks/use-locale';
 import { getClientRate } from '@/lib/billing/billing';
@@ -28,6 +29,7 @@ export function TagRow({ usage, showsKind, showsMissingRate }: TagRowProps): Rea
   return (
     <Pressable
       role="button"
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       onPress={() => navigation.navigate(isClient ? 'Client' : 'TagForm', { tagId: tag.id })}
       className="mb-2.5 active:opacity-70"
     >

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import { mergeClassNames } from '@/components/ui/class-names';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/components/ui/icon';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import type { ColorToken } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 
 interface VariantStyle {
   className: string;
@@ -69,7 +70,7 @@ export function Button({
   isBusy = false,
   className,
 }: ButtonProps): ReactNode {
-  const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const variantStyle = isDisabled ? DISABLED_STYLE : VARIANTS[variant];
   const sizeStyle = SIZES[size];
 
@@ -88,8 +89,10 @@ export function Button({
         className,
       )}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[variantStyle.color]} />}
-      {icon && !isBusy && <Icon name={icon} size={sizeStyle.iconSize} color={variantStyle.color} />}
+      {isBusy && <Spinner color={variantStyle.color} />}
+      {icon && !isBusy && !hasLargeText && (
+        <Icon name={icon} size={sizeStyle.iconSize} color={variantStyle.color} />
+      )}
       <Text
         variant="button"
         color={variantStyle.color}

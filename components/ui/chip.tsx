@@ -41,9 +41,9 @@ export function Chip({
       role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
-      hitSlop={{ top: 6, bottom: 6 }}
+      hitSlop={{ top: 4, bottom: 4 }}
       onPress={() => onPress()}
-      className="min-h-9 max-w-full flex-row items-center gap-1.5 rounded-chip border px-3.5 py-1.5 active:opacity-70"
+      className="min-h-10 max-w-full flex-row items-center gap-1.5 rounded-chip border px-3.5 py-1.5 active:opacity-70"
       style={style}
     >
       {isSelected && <Icon name="check" size={16} color={selectedColor} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import type { ButtonProps } from '@/components/ui/button';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -17,6 +18,23 @@ export interface EmptyStateProps {
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
+function Illustration({ icon, color }: { icon: IconName; color: ColorToken }): ReactNode {
+  const colors = useColors();
+  return (
+    <View
+      className="mb-2 h-32 w-32 items-center justify-center rounded-full"
+      style={{ backgroundColor: applyOpacity(colors[color], 0.07) }}
+    >
+      <View
+        className="h-24 w-24 items-center justify-center rounded-full"
+        style={{ backgroundColor: applyOpacity(colors[color], 0.13) }}
+      >
+        <Icon name={icon} size={44} color={color} />
+      </View>
+    </View>
+  );
+}
+
 export function EmptyState({
   icon,
   title,
@@ -24,21 +42,11 @@ export function EmptyState({
   color = 'primary',
   action,
 }: EmptyStateProps): ReactNode {
-  const colors = useColors();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-8">
-      <View
-        className="mb-2 h-32 w-32 items-center justify-center rounded-full"
-        style={{ backgroundColor: applyOpacity(colors[color], 0.07) }}
-      >
-        <View
-          className="h-24 w-24 items-center justify-center rounded-full"
-          style={{ backgroundColor: applyOpacity(colors[color], 0.13) }}
-        >
-          <Icon name={icon} size={44} color={color} />
-        </View>
-      </View>
+      {!hasLargeText && <Illustration icon={icon} color={color} />}
       <Text
         role="heading"
         variant="stackTitle"

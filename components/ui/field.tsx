@@ -20,7 +20,7 @@ export function FieldError({
       <Icon name="error" size={14} color="error" />
       <Text
         role="alert"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color="error"
         className="shrink font-inter-medium"

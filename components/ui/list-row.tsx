@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { ROW_PRESS_DELAY_MS } from '@/constants/theme';
 
 interface ListRowProps {
   title: string;
@@ -47,6 +48,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
+          unstable_pressDelay={ROW_PRESS_DELAY_MS}
           onPress={() => onPress()}
           className={`${CONTENT_CLASSES} active:opacity-60`}
         >

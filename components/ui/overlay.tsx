@@ -1,13 +1,16 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import { useEffect, useId } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { create } from 'zustand';
+import { hideToast, useToast } from '@/hooks/use-toast';
 
 const useOverlayStack = create<{ overlayIds: string[] }>(() => ({ overlayIds: [] }));
 
 function registerOverlay(overlayId: string): () => void {
   Keyboard.dismiss();
+  // An earlier Undo would cover the overlay's controls, and seem to belong to them.
+  if (useToast.getState().toast?.action) hideToast();
   useOverlayStack.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
   return () =>
     useOverlayStack.setState(({ overlayIds }) => ({
@@ -57,4 +60,11 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
       </OverlayLayer>
     </Portal>
   );
+}
+
+/** Makes TalkBack read `title`. Android announces a new window, but not an overlay. */
+export function useOverlayAnnouncement(title: string): void {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 }

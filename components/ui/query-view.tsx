@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/empty-state';
-import { useColors } from '@/hooks/use-colors';
+import { FieldError } from '@/components/ui/field';
+import { Spinner } from '@/components/ui/spinner';
+
+const LOAD_FAILURE_MESSAGE = 'Couldn’t load this';
 
 interface QueryState {
   isError: boolean;
@@ -9,10 +13,9 @@ interface QueryState {
 }
 
 export function LoadingState(): ReactNode {
-  const colors = useColors();
   return (
     <View className="grow items-center justify-center p-8">
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
+      <Spinner label="Loading" size="large" />
     </View>
   );
 }
@@ -22,10 +25,26 @@ export function QueryFallback({ query }: { query: QueryState }): ReactNode {
   if (!query.isError) return <LoadingState />;
   return (
     <ErrorState
-      title="Couldn’t load this"
+      title={LOAD_FAILURE_MESSAGE}
       message="Nothing was changed. Try again."
       onRetry={() => void query.refetch()}
     />
+  );
+}
+
+/** `QueryFallback` in one line, for a part of a form or card. */
+export function InlineQueryFallback({ query }: { query: QueryState }): ReactNode {
+  return (
+    <View className="min-h-10 flex-row items-center gap-3">
+      {query.isError ? (
+        <>
+          <FieldError message={LOAD_FAILURE_MESSAGE} className="flex-1" />
+          <Button label="Retry" variant="tonal" size="small" onPress={() => void query.refetch()} />
+        </>
+      ) : (
+        <Spinner label="Loading" />
+      )}
+    </View>
   );
 }
 

@@ -46,11 +46,11 @@ export function StackHeader({ title, subtitle, actions }: StackHeaderProps): Rea
         onPress={() => navigation.goBack()}
       />
       <View className="flex-1">
-        <Text role="heading" variant="stackTitle" numberOfLines={1}>
+        <Text role="heading" variant="stackTitle" numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -6,6 +6,7 @@ import type { ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { PageBackground } from '@/components/ui/page-background';
+import { ToastAnchor } from '@/components/ui/toast-anchor';
 import { CARD_GAP, GUTTER, MAX_CONTENT_WIDTH } from '@/constants/theme';
 
 export const COLUMN_STYLE: ViewStyle = {
@@ -37,6 +38,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const FooterView = isAboveTabBar ? View : ToastAnchor;
 
   return (
     <View
@@ -61,16 +63,18 @@ export function Screen({
             {children}
           </View>
         )}
-        <View
-          className={footer ? 'border-t border-border bg-surface' : ''}
-          style={{ paddingBottom: bottomInset }}
-        >
-          {footer ? (
+        {footer ? (
+          <FooterView
+            className="border-t border-border bg-surface"
+            style={{ paddingBottom: bottomInset }}
+          >
             <View className="gap-2.5 py-3" style={PADDED_COLUMN_STYLE}>
               {footer}
             </View>
-          ) : null}
-        </View>
+          </FooterView>
+        ) : (
+          <View style={{ height: bottomInset }} />
+        )}
       </KeyboardSafeView>
     </View>
   );

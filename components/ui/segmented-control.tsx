@@ -5,7 +5,7 @@ import type { LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { mergeClassNames } from '@/components/ui/class-names';
 import { Text } from '@/components/ui/text';
-import { MOTION_DURATION_MS } from '@/constants/theme';
+import { MOTION_TIMING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 export interface Segment<Value> {
@@ -23,13 +23,11 @@ interface SegmentedControlProps<Value> {
   role?: 'tab' | 'radio';
 }
 
-const SLIDE_TIMING = { duration: MOTION_DURATION_MS };
-
 function SelectionIndicator({ x, y, width, height }: LayoutRectangle): ReactNode {
   const colors = useColors();
   const animatedStyle = useAnimatedStyle(() => ({
-    left: withTiming(x, SLIDE_TIMING),
-    width: withTiming(width, SLIDE_TIMING),
+    left: withTiming(x, MOTION_TIMING),
+    width: withTiming(width, MOTION_TIMING),
   }));
   const fixedStyle = {
     position: 'absolute',
@@ -58,6 +56,7 @@ export function SegmentedControl<Value>({
       <View
         role={role === 'tab' ? 'tablist' : 'radiogroup'}
         aria-label={label}
+        collapsable={false}
         className="flex-row flex-wrap"
       >
         {selectedLayout && <SelectionIndicator {...selectedLayout} />}
@@ -76,7 +75,7 @@ export function SegmentedControl<Value>({
                 setLayouts((previous) => ({ ...previous, [index]: layout }))
               }
               className={mergeClassNames(
-                'min-h-10 grow items-center justify-center rounded-[10px] px-2 active:opacity-70',
+                'min-h-10 grow items-center justify-center rounded-[10px] px-1 active:opacity-70',
                 isSelected && !selectedLayout && 'bg-primary',
               )}
             >

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { mergeClassNames } from '@/components/ui/class-names';
-import { MOTION_DURATION_MS } from '@/constants/theme';
+import { MOTION_TIMING } from '@/constants/theme';
 
 const THUMB_TRAVEL = 18;
 
@@ -14,9 +14,7 @@ export interface SwitchProps {
 
 export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
-    ],
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, MOTION_TIMING) }],
   }));
 
   return (

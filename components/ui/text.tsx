@@ -4,6 +4,7 @@ import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { mergeClassNames } from '@/components/ui/class-names';
 import type { ColorToken } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { attachUnits } from '@/lib/format/line-breaks';
 
 const VARIANT_CLASSES = {
   figure: 'font-inter-bold text-[26px] leading-[32px] tracking-[-0.5px]',
@@ -39,6 +40,7 @@ export function Text({
   isNumeric = false,
   className,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
@@ -47,6 +49,8 @@ export function Text({
       className={mergeClassNames(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color] }, isNumeric && TABULAR_NUMERALS, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? attachUnits(children) : children}
+    </NativeText>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -19,8 +20,10 @@ interface TileProps {
 /** A tinted square with an icon or initials. */
 export function Tile({ icon, color, name, size = 40 }: TileProps): ReactNode {
   const colors = useColors();
-  const initials = getInitials(name ?? '');
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) return null;
 
+  const initials = getInitials(name ?? '');
   return (
     <View
       aria-hidden

@@ -7,15 +7,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { COLUMN_STYLE } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { GUTTER, MOTION_DURATION_MS } from '@/constants/theme';
+import { useToastAnchorHeight } from '@/components/ui/toast-anchor';
+import { CARD_GAP, GUTTER, MOTION_DURATION_MS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 import { hideToast, useToast } from '@/hooks/use-toast';
 import type { Toast } from '@/hooks/use-toast';
 
 const SHORT_TIMEOUT_MS = 4000;
 const LONG_TIMEOUT_MS = 8000;
-/** Clears the tab bar with the add button, and a form's footer. */
-const BOTTOM_OFFSET = 144;
+/** The tab bar with the add button above it. */
+const DEFAULT_ANCHOR_HEIGHT = 134;
 
 function ToastCard({ message, isError, action }: Toast): ReactNode {
   const colors = useColors();
@@ -54,6 +55,7 @@ function ToastCard({ message, isError, action }: Toast): ReactNode {
 export function ToastHost(): ReactNode {
   const { toast } = useToast();
   const insets = useSafeAreaInsets();
+  const anchorHeight = useToastAnchorHeight() ?? insets.bottom + DEFAULT_ANCHOR_HEIGHT;
 
   useEffect(() => hideToast, []);
   useEffect(() => {
@@ -70,7 +72,7 @@ export function ToastHost(): ReactNode {
   return (
     <KeyboardStickyView
       pointerEvents="box-none"
-      style={{ position: 'absolute', left: 0, right: 0, bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{ position: 'absolute', left: 0, right: 0, bottom: anchorHeight + CARD_GAP }}
     >
       <Animated.View
         pointerEvents="box-none"

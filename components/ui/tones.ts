@@ -4,7 +4,6 @@ import type { ColorToken } from '@/constants/theme';
 export const TONES = {
   success: { fillClassName: 'bg-success-fill', color: 'success' },
   warning: { fillClassName: 'bg-warning-fill', color: 'warning' },
-  error: { fillClassName: 'bg-error-fill', color: 'error' },
   neutral: { fillClassName: 'bg-neutral-fill', color: 'muted' },
 } satisfies Record<string, { fillClassName: string; color: ColorToken }>;
 

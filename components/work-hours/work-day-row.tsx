@@ -10,13 +10,14 @@ import { formatShortWeekday, WEEKDAY_NAMES } from '@/lib/settings/weekdays';
 import type { WorkHours } from '@/lib/settings/work-hours';
 import { findDayError } from '@/lib/settings/work-hours-form';
 
-const TIME_BUTTON_CLASSES = 'min-w-[86px] shrink justify-center px-1.5';
+const TIME_BUTTON_CLASSES = 'min-w-[86px] grow justify-center px-1.5';
 
 interface WorkDayRowProps {
   day: WorkHours;
   onChange(day: WorkHours): void;
 }
 
+/** The day takes the spare width. Times that do not fit beside it fill a line of their own. */
 export function WorkDayRow({ day, onChange }: WorkDayRowProps): ReactNode {
   const { formatTime } = useFormatter();
   const { pickTime } = usePickers();
@@ -26,7 +27,7 @@ export function WorkDayRow({ day, onChange }: WorkDayRowProps): ReactNode {
   return (
     <View className="gap-1.5 py-2">
       <View className="flex-row flex-wrap items-center justify-end gap-x-1.5">
-        <View className="min-h-12 grow flex-row items-center gap-2.5">
+        <View className="min-h-12 grow-[100] flex-row items-center gap-2.5">
           <Switch
             label={dayName}
             value={day.enabled}
@@ -42,7 +43,7 @@ export function WorkDayRow({ day, onChange }: WorkDayRowProps): ReactNode {
           </Text>
         </View>
         {day.enabled ? (
-          <View className="shrink flex-row items-center gap-1.5">
+          <View className="max-w-full grow flex-row flex-wrap items-center gap-1.5">
             <PickerButton
               label={`${dayName} start`}
               value={formatTime(day.start)}

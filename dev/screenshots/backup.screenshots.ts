@@ -3,7 +3,12 @@ import { buildTag } from '@/dev/data/builders';
 import type { Scenario } from '@/dev/data/scenario';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
 import type { Steps } from '@/dev/screenshots/define-screenshot';
-import { blockRepositoryMethod, failDatabaseWrites, openSettingsRow, openTab } from '@/dev/screenshots/steps';
+import {
+  blockRepositoryMethod,
+  failDatabaseWrites,
+  openSettingsRow,
+  openTab,
+} from '@/dev/screenshots/steps';
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/lib/backup/backup-format';
 import type { Backup } from '@/lib/backup/backup-format';
 import { convertCallToRecord, convertTagToRecord } from '@/lib/backup/backup-records';
@@ -65,11 +70,7 @@ async function openPreview(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Close' }).click({ trial: true });
 }
 
-function defineBackupScreenshot(
-  name: string,
-  scenario: Scenario,
-  performSteps?: Steps,
-): void {
+function defineBackupScreenshot(name: string, scenario: Scenario, performSteps?: Steps): void {
   defineScreenshot(name, scenario, async (page) => {
     await openSettingsRow(page, 'Backup and restore');
     await page.getByRole('heading', { name: 'In the backup file' }).waitFor();

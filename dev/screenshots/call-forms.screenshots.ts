@@ -3,6 +3,7 @@ import { buildCall } from '@/dev/data/builders';
 import type { CallOverrides } from '@/dev/data/builders';
 import { SAMPLE_CONTACTS, SAMPLE_TAGS } from '@/dev/data/sample-data';
 import type { Scenario } from '@/dev/data/scenario';
+import { CLIENTS } from '@/dev/screenshots/client-scenarios';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
 import type { Steps } from '@/dev/screenshots/define-screenshot';
 import { failDatabaseWrites, pickValue, typeText } from '@/dev/screenshots/steps';
@@ -112,8 +113,13 @@ defineConfirmScreenshot('new-project-error', {}, async (page) => {
   await typeText(page, 'Name', 'Acme');
   await pressElement(page, 'button', 'Add project');
 });
-defineConfirmScreenshot('client-search', {}, (page) =>
-  pressElement(page, 'button', 'More: choose a client'),
+defineScreenshot(
+  'confirm-client-search',
+  { ...createScenario({}), tags: [...SAMPLE_DATA.tags, ...CLIENTS] },
+  async (page) => {
+    await tapPrompt(page);
+    await pressElement(page, 'button', 'More: choose a client');
+  },
 );
 defineConfirmScreenshot('discard', {}, async (page) => {
   await typeText(page, 'Note', 'Break clause');
@@ -164,7 +170,6 @@ defineDetailScreenshot('menu', BILLABLE, (page) => pressElement(page, 'button', 
 defineDetailScreenshot('split', BILLABLE, async (page) => {
   await pressElement(page, 'button', 'More actions');
   await pressElement(page, 'button', /^Split call/);
-  await pressElement(page, 'button', 'More: choose a client');
   await pressElement(page, 'checkbox', 'Northwind');
 });
 defineDetailScreenshot('delete', BILLABLE, async (page) => {

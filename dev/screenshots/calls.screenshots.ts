@@ -116,6 +116,14 @@ defineScreenshot('calls-selection-delete', SAMPLE_DATA, async (page) => {
   await selectTwoCalls(page);
   await pressElement(page, 'button', 'Delete selected calls');
 });
+defineScreenshot('calls-selection-reopen', SAMPLE_DATA, async (page) => {
+  await pressElement(page, 'tab', 'Billable');
+  await page
+    .getByRole('button', { name: /Completed$/ })
+    .first()
+    .click({ delay: LONG_PRESS_MS });
+  await pressElement(page, 'button', 'Reopen selected calls');
+});
 
 defineScreenshot('calls-filtered', SAMPLE_DATA, async (page) => {
   await openTab(page, 'Reports');

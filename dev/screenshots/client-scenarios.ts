@@ -36,7 +36,7 @@ export const LARGE_AMOUNTS = changeSampleTags({
   northwind: { name: 'Северный ветер', hourlyRateMinor: 25_000_000 },
 });
 
-const CLIENTS = [
+export const CLIENTS = [
   'Alder',
   'Brightwater',
   'Castell',

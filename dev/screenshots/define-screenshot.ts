@@ -35,20 +35,19 @@ export async function pressElement(page: Page, role: Role, name: string | RegExp
 }
 
 /** Opens the app with `scenario`, runs `performSteps`, and saves `<project>/<name>.png`. */
-export function defineScreenshot(
-  name: string,
-  scenario: Scenario,
-  performSteps?: Steps,
-): void {
+export function defineScreenshot(name: string, scenario: Scenario, performSteps?: Steps): void {
   test(name, async ({ page }, { project }) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
     page.on('console', (message) => {
       if (message.type() === 'error') pageErrors.push(message.text());
     });
-    await page.addInitScript((fontScale) => {
-      window.initialFontScale = fontScale;
-    }, Number(project.metadata.fontScale ?? 1));
+    await page.addInitScript(
+      (fontScale) => {
+        window.initialFontScale = fontScale;
+      },
+      Number(project.metadata.fontScale ?? 1),
+    );
 
     await openScenario(page, scenario);
     await performSteps?.(page);

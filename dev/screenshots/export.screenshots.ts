@@ -12,11 +12,7 @@ const THREE_CURRENCY_CALLS = [
   buildTag({ name: '山田法律事務所', hourlyRateMinor: 90_000, currency: 'JPY' }),
 ].map((client) => buildCall({ status: 'billable', durationSec: 43_260, tags: [client] }));
 
-function defineExportScreenshot(
-  name: string,
-  scenario: Scenario,
-  performSteps?: Steps,
-): void {
+function defineExportScreenshot(name: string, scenario: Scenario, performSteps?: Steps): void {
   defineScreenshot(name, scenario, async (page) => {
     await openSettingsRow(page, 'Export data');
     await page.getByRole('button', { name: 'Generate' }).waitFor();
@@ -36,6 +32,10 @@ defineExportScreenshot('export-last-month', SAMPLE_DATA, async (page) => {
   await pressElement(page, 'radio', 'Last month');
   await page.getByRole('switch', { name: 'Include rates and amounts' }).scrollIntoViewIfNeeded();
 });
+
+defineExportScreenshot('export-completed-only', SAMPLE_DATA, (page) =>
+  pressElement(page, 'switch', 'Completed only'),
+);
 
 defineExportScreenshot('export-pdf', SAMPLE_DATA, selectPdf);
 

@@ -44,6 +44,10 @@ defineQueryScreenshots('review', (page) => pressElement(page, 'button', /open Re
 defineQueryScreenshots('call-detail', (page) => pressRow(page, 'Dana'));
 defineQueryScreenshots('reports', (page) => openTab(page, 'Reports'));
 defineQueryScreenshots('tags', (page) => openTab(page, 'Tags'));
+defineQueryScreenshots('tags-form', async (page) => {
+  await openTab(page, 'Tags');
+  await pressElement(page, 'button', 'New client');
+});
 defineQueryScreenshots('client', (page) => pressRow(page, 'Acme'), openTags);
 defineQueryScreenshots('manual-entry-tags', async (page) => {
   await pressElement(page, 'button', 'Add a call');
@@ -63,12 +67,16 @@ for (const [name, rowTitle] of [
 
 // Settings reads the data of these screens for its rows, so it opens after the reads have stopped.
 for (const [name, rowTitle] of [
-  ['settings-tracking', 'Call tracking'],
   ['settings-work-hours', 'Work hours'],
   ['settings-excluded', 'Excluded contacts'],
 ] as const) {
   defineQueryScreenshots(name, (page) => openSettingsRow(page, rowTitle));
 }
+
+defineQueryScreenshots('settings-tracking', async (page) => {
+  await openSettingsRow(page, 'Call tracking');
+  await page.getByRole('heading', { name: 'Calls missing or late?' }).scrollIntoViewIfNeeded();
+});
 
 defineScreenshot('calls-loading', {}, async (page) => {
   await page.getByText('No calls yet').waitFor();

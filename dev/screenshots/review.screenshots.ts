@@ -3,6 +3,7 @@ import { buildCall } from '@/dev/data/builders';
 import { SAMPLE_TAGS } from '@/dev/data/sample-data';
 import { defineScreenshot, pressElement, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
 import { blockRepositoryMethod, failDatabaseWrites } from '@/dev/screenshots/steps';
+import { BATCH_SIZE } from '@/lib/batches';
 
 const DECIDED_CALLS = SAMPLE_DATA.calls.filter((call) => call.status !== 'pending');
 const BILLABLE_CALLS = SAMPLE_DATA.calls.filter((call) => call.status === 'billable');
@@ -14,7 +15,7 @@ const NO_CLIENT_CALL = buildCall({
 });
 
 /** Enough calls for a bulk action to show its progress. */
-const MANY_CALLS = Array.from({ length: 800 }, () =>
+const MANY_CALLS = Array.from({ length: BATCH_SIZE + 200 }, () =>
   buildCall({ contactName: 'Dana Whitlock', status: 'billable', tags: [SAMPLE_TAGS.acme] }),
 );
 

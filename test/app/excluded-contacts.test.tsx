@@ -31,7 +31,7 @@ describe('typing a number', () => {
     await openExcludedContacts();
     await pressButton('Add');
     await typeText('Phone number', '2025550143');
-    await typeText('Name (optional)', ' Mom ');
+    await typeText('Contact name', ' Mom ');
 
     await pressButton('Exclude');
 

@@ -233,6 +233,14 @@ test('a warning about pending calls leads to Review', async () => {
   expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen();
 });
 
+test('suggests clients before more used projects in the tag filter', async () => {
+  const projects = ['A', 'B', 'C', 'D'].map((name) => buildTag({ name, kind: 'project' }));
+
+  await openExport({ tags: [ACME], calls: [buildCall({ tags: projects })] });
+
+  expect(screen.getByRole('checkbox', { name: 'Acme' })).toBeOnTheScreen();
+});
+
 test('says how many billable calls a remembered filter leaves out', async () => {
   await openExport({
     calls: [buildCall({ status: 'billable' }), buildCall({ status: 'billable', completed: true })],

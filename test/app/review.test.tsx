@@ -96,6 +96,31 @@ describe('Review', () => {
     expect(getCallRow('Ngozi')).toHaveAccessibleName(/No client$/);
   });
 
+  test('gives a billable call its client in three taps', async () => {
+    const { phone } = await openFromReminder({ tags: [acme], calls: [noClientCall] });
+
+    await pressButton('Choose a client: Ngozi');
+    await pressElement('checkbox', 'Acme');
+    await pressButton(/^Save as billable/);
+
+    expect(await listStoredCalls(phone)).toMatchObject([{ status: 'billable', tags: [acme] }]);
+  });
+
+  test('withdraws the Undo of a decision when the sheet of another call opens', async () => {
+    await openFromReminder({ calls: [pendingCall, noClientCall] });
+    await pressButton('Not billable: Dana');
+
+    await pressButton('Choose a client: Ngozi');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
+  test('says that "Mark all completed" leaves out the pending calls', async () => {
+    await openFromReminder({ calls: [pendingCall, billableCall] });
+
+    expect(screen.getByText('Applies to 1 billable call only')).toBeOnTheScreen();
+  });
+
   test.each([
     ['with nothing left', [billableCall]],
     ['above the calls outside work hours', [billableCall, eveningCall]],

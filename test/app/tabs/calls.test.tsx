@@ -268,6 +268,18 @@ describe('search', () => {
   });
 });
 
+test('reopens the selected completed calls after a confirmation', async () => {
+  const completedCall = buildCall({ contactName: 'Elin', status: 'billable', completed: true });
+  const { phone } = await renderApp({ calls: [completedCall] });
+  await pressElement('tab', 'Billable');
+  await longPressCallRow('Elin');
+
+  await pressButton('Reopen selected calls');
+  await pressButton('Reopen');
+
+  expect(await listStoredCalls(phone)).toMatchObject([{ completed: false }]);
+});
+
 describe('denied permissions', () => {
   test('"Turn on" removes the tracking banner once the permission is granted', async () => {
     await renderApp({ permissions: { phoneState: 'denied' } });

@@ -122,6 +122,38 @@ describe('saving', () => {
     expect(await listStoredCalls(phone)).toMatchObject([{ tags: [{ name: 'Merger' }] }]);
   });
 
+  test('bills at the rate of a client that is created inline', async () => {
+    await openSheet();
+    await pressButton('New client');
+    await typeText('Name', 'Lindqvist');
+    await typeText('Hourly rate', '200');
+
+    await pressButton('Add client');
+
+    expect(screen.getByRole('button', { name: 'Save as billable · $40.00' })).toBeOnTheScreen();
+  });
+
+  test('selects the existing client whose name is typed inline', async () => {
+    await openSheet();
+    await pressButton('New client');
+    await typeText('Name', 'acme');
+
+    await pressButton('Add client');
+
+    expect(screen.getByRole('checkbox', { name: 'Acme' })).toBeChecked();
+  });
+
+  test('refuses an inline rate for a client that exists', async () => {
+    await openSheet();
+    await pressButton('New client');
+    await typeText('Name', 'acme');
+    await typeText('Hourly rate', '200');
+
+    await pressButton('Add client');
+
+    expect(screen.getByText('You already have a client named “Acme”')).toBeOnTheScreen();
+  });
+
   test('follows a decision made on the notification while the sheet is open', async () => {
     const { phone, call } = await openSheet();
     await typeText('Note', 'Wrong number');

@@ -1,0 +1,22 @@
+import { expect, test } from '@playwright/test';
+import { openScenario, SAMPLE_DATA } from '@/dev/screenshots/define-screenshot';
+
+const WIDTH = 390;
+const HEIGHTS_WHILE_KEYBOARD_OPENS = [800, 540];
+
+test.use({ viewport: { width: WIDTH, height: 844 } });
+
+test('the end of a tall sheet stays reachable when the keyboard opens', async ({ page }) => {
+  await openScenario(page, SAMPLE_DATA);
+  await page.evaluate((callId) => window.phone.tapPrompt(callId), SAMPLE_DATA.calls[0].id);
+  const lastControl = page.getByRole('button', { name: 'Bill more time' });
+  await lastControl.hover();
+
+  for (const height of HEIGHTS_WHILE_KEYBOARD_OPENS) {
+    await page.setViewportSize({ width: WIDTH, height });
+    await page.getByRole('button', { name: /^Save as billable/ }).hover();
+  }
+  await lastControl.scrollIntoViewIfNeeded();
+
+  await expect(lastControl).toBeInViewport({ ratio: 1 });
+});
