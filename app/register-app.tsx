@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import type { AppRoot } from '@/app/app-root';
 import '@/global.css';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { AppRoot } from '@/app/app-root';
 import type { Application } from '@/lib/application';
 
 interface AppRootModule {

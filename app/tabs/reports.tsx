@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PeriodPicker } from '@/components/reports/period-picker';
 import { ReportView } from '@/components/reports/report-view';
-import { Button } from '@/components/ui/button';
+import { HeaderButton } from '@/components/ui/header-button';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
@@ -23,12 +23,10 @@ export function ReportsScreen(): ReactNode {
       <TabHeader
         title="Reports"
         actions={
-          <Button
+          <HeaderButton
             label="Export"
             icon="share"
             variant="outline"
-            size="small"
-            className="rounded-full"
             onPress={() => navigation.navigate('Export', { dateRange: visiblePeriod.dateRange })}
           />
         }

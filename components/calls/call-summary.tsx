@@ -107,7 +107,11 @@ export function CallSummary({ call, listKind, isSelected, onToggle }: CallSummar
         {isSelecting ? <SelectionMark isSelected={isSelected} /> : <CallerTile call={call} />}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="rowTitle" numberOfLines={hasLargeText ? 2 : 1} className="flex-1">
+            <Text
+              variant="rowTitle"
+              numberOfLines={hasLargeText ? 2 : 1}
+              className="min-w-0 flex-1"
+            >
               {caller}
             </Text>
             <Text variant="rowTitle" isNumeric className="font-inter-bold">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { HeaderButton } from '@/components/ui/header-button';
 import { useBulkAction } from '@/hooks/use-bulk-action';
 import type { CallSelection } from '@/hooks/use-call-selection';
 import { confirmAction } from '@/hooks/use-confirmation';
@@ -21,13 +21,11 @@ export function ReopenCallsButton({ selection }: { selection: CallSelection }): 
   }
 
   return (
-    <Button
+    <HeaderButton
       label="Reopen"
       accessibilityLabel="Reopen selected calls"
-      variant="text"
-      size="small"
-      className="px-1.5"
-      isBusy={isPending}
+      icon="remove-done"
+      isDisabled={isPending}
       onPress={confirmReopen}
     />
   );

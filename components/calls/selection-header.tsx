@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { HeaderRow } from '@/components/ui/screen-header';
@@ -40,14 +39,16 @@ export function SelectionHeader({ selection, actions }: SelectionHeaderProps): R
           className="-ml-2"
           onPress={selection.clearSelection}
         />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text
-            role="heading"
-            accessibilityLiveRegion="polite"
-            variant="stackTitle"
-          >{`${formatInteger(selection.callIds.size)} selected`}</Text>
-          {actions}
-        </View>
+
+        <Text
+          role="heading"
+          accessibilityLiveRegion="polite"
+          variant="stackTitle"
+          numberOfLines={2}
+          className="min-w-0 flex-1"
+        >{`${formatInteger(selection.callIds.size)} selected`}</Text>
+        {actions}
+
         <IconButton
           icon="delete-outline"
           label="Delete selected calls"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { AddTagSheet } from '@/components/calls/add-tag-sheet';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { Icon } from '@/components/ui/icon';
 import type { IconName } from '@/components/ui/icon';
 import { Overlay } from '@/components/ui/overlay';
@@ -27,6 +28,8 @@ interface ToolbarButtonProps {
 }
 
 function ToolbarButton({ icon, label, isDisabled, onPress }: ToolbarButtonProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const color = isDisabled ? 'outline' : 'primary-text';
   return (
     <Pressable
       role="button"
@@ -35,8 +38,8 @@ function ToolbarButton({ icon, label, isDisabled, onPress }: ToolbarButtonProps)
       onPress={() => onPress()}
       className="min-h-12 min-w-12 grow items-center justify-center gap-0.5 active:opacity-60"
     >
-      <Icon name={icon} size={24} color={isDisabled ? 'outline' : 'primary-text'} />
-      <Text variant="badge" color={isDisabled ? 'outline' : 'foreground'}>
+      {!hasLargeText && <Icon name={icon} size={24} color={color} />}
+      <Text variant="badge" color={color}>
         {label}
       </Text>
     </Pressable>
@@ -60,7 +63,7 @@ export function SelectionToolbar({ selection }: { selection: CallSelection }): R
   return (
     <>
       {progress !== null && <ProgressBar label="Updating calls" fraction={progress} />}
-      <View className="-mx-2 flex-row flex-wrap gap-2">
+      <View className="-mx-2 flex-row flex-wrap gap-x-2">
         {STATUS_BUTTONS.map(({ status, icon }) => (
           <ToolbarButton
             key={status}

@@ -28,7 +28,9 @@ function UnlockCard({ hasUnlockFailed, requestUnlock }: AppLockState): ReactNode
       <Text color="muted">
         Use your fingerprint, face or screen lock. Calls are still timed while the app is locked.
       </Text>
-      <FieldError message={hasUnlockFailed ? 'Android couldn’t ask you. Try again.' : undefined} />
+      <FieldError
+        message={hasUnlockFailed ? 'Couldn’t open the unlock prompt. Try again.' : undefined}
+      />
       <Button label="Unlock" icon="fingerprint" className="mt-3" onPress={requestUnlock} />
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { Segment } from '@/components/ui/segmented-control';
@@ -22,6 +23,8 @@ interface PeriodPickerProps {
 
 export function PeriodPicker({ selection, title, isLoading }: PeriodPickerProps): ReactNode {
   const { unit } = selection.period;
+  // Equal sides center the title. With large text it needs their width.
+  const sideClassName = useHasLargeText() ? '' : 'w-11';
 
   return (
     <View>
@@ -32,25 +35,23 @@ export function PeriodPicker({ selection, title, isLoading }: PeriodPickerProps)
         value={unit}
         onChange={selection.selectUnit}
       />
-      <View className="-mx-1 min-h-[52px] flex-row items-center gap-1">
+      <View className="-mx-1 min-h-[52px] flex-row items-center">
         <IconButton
           icon="chevron-left"
           label={`Previous ${unit}`}
           variant="plain"
           onPress={selection.selectPrevious}
         />
-        <View className="shrink-[100] grow basis-11 items-end pr-1">
-          {isLoading && <Spinner label="Loading" />}
-        </View>
+        <View className={sideClassName}>{isLoading && <Spinner label="Loading" />}</View>
         <Text
           role="heading"
           accessibilityLiveRegion="polite"
           variant="rowTitle"
-          className="shrink text-center"
+          className="flex-1 text-center"
         >
           {title}
         </Text>
-        <View className="grow basis-11 items-end pr-1">
+        <View className={sideClassName}>
           {!selection.isCurrent && (
             <IconButton
               icon="today"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { SelectionHeader } from '@/components/calls/selection-header';
-import { Button } from '@/components/ui/button';
+import { HeaderButton } from '@/components/ui/header-button';
 import { StackHeader } from '@/components/ui/screen-header';
 import type { CallSelection } from '@/hooks/use-call-selection';
 import { useSelectAll } from '@/hooks/use-review';
@@ -13,9 +13,7 @@ interface ReviewHeaderProps {
 
 export function ReviewHeader({ reviewCount = 0, selection }: ReviewHeaderProps): ReactNode {
   const selectAll = useSelectAll(selection);
-  const selectAllButton = (
-    <Button label="Select all" variant="text" size="small" className="px-1.5" onPress={selectAll} />
-  );
+  const selectAllButton = <HeaderButton label="Select all" icon="select-all" onPress={selectAll} />;
 
   if (selection.isActive)
     return <SelectionHeader selection={selection} actions={selectAllButton} />;

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StepDots } from '@/components/setup/step-dots';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/icon-button';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
@@ -25,14 +26,17 @@ function FlexibleLogo({ maxSize }: { maxSize: number }): ReactNode {
 }
 
 function AppTitle(): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View className="items-center gap-1.5">
       <Text role="heading" variant="figure" color="on-dark" className="text-[30px] leading-[38px]">
         Callworth
       </Text>
-      <Text color="on-dark" className="text-center">
-        Bill every call you work on
-      </Text>
+      {!hasLargeText && (
+        <Text color="on-dark" className="text-center">
+          Bill every call you work on
+        </Text>
+      )}
     </View>
   );
 }

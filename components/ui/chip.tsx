@@ -34,7 +34,7 @@ export function Chip({
   const selectionRole = isExclusive ? 'radio' : 'checkbox';
   const style = isSelected
     ? { ...getTintStyle(colors[selectedColor]), borderColor: colors[selectedColor] }
-    : { backgroundColor: colors.surface, borderColor: colors.border };
+    : { backgroundColor: colors.background, borderColor: colors.border };
 
   return (
     <Pressable

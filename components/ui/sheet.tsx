@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { mergeClassNames } from '@/components/ui/class-names';
 import { IconButton } from '@/components/ui/icon-button';
 import { KeyboardSafeView } from '@/components/ui/keyboard-safe-view';
 import { useOverlayAnnouncement } from '@/components/ui/overlay';
@@ -100,6 +99,7 @@ export function Sheet({
             }}
           >
             <BottomSheetScrollView
+              persistentScrollbar={isScrollable}
               keyboardShouldPersistTaps="handled"
               onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
               contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: 8, gap: 14 }}
@@ -122,11 +122,15 @@ export function Sheet({
         </View>
       </View>
       <ToastAnchor
-        className={mergeClassNames(
-          'gap-2.5 border-t bg-surface pt-2',
-          isScrollable ? 'border-border' : 'border-surface',
-        )}
-        style={[COLUMN_STYLE, { paddingHorizontal: GUTTER, paddingBottom: insets.bottom + 12 }]}
+        className="gap-2.5 border-t bg-surface pt-2"
+        style={[
+          COLUMN_STYLE,
+          {
+            paddingHorizontal: GUTTER,
+            paddingBottom: insets.bottom + 12,
+            borderColor: isScrollable ? colors.border : colors.surface,
+          },
+        ]}
       >
         {footer}
       </ToastAnchor>

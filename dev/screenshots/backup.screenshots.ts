@@ -66,8 +66,7 @@ async function chooseFile(page: Page, content = serializeBackup()): Promise<void
 
 async function openPreview(page: Page): Promise<void> {
   await chooseFile(page);
-  // A trial click waits until the sheet has stopped moving.
-  await page.getByRole('button', { name: 'Close' }).click({ trial: true });
+  await page.getByRole('button', { name: 'Close' }).waitFor();
 }
 
 function defineBackupScreenshot(name: string, scenario: Scenario, performSteps?: Steps): void {

@@ -7,6 +7,7 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from '@/app/app-root';
 import type { Scenario } from '@/dev/data/scenario';
@@ -24,6 +25,8 @@ notifyManager.setScheduler((notifyObservers) => {
   queryNotificationCount += 1;
   queueMicrotask(notifyObservers);
 });
+// Jest's Android preset reports a fontScale of 2, which selects the large-text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 configure({ asyncUtilTimeout: 10_000 });
 // The library's own cleanup waits a tick first, in which a navigation timer can update the tree.
 afterEach(cleanupAsync);
