@@ -17,7 +17,7 @@ export function NotificationSection({ phone }: { phone: FakePhone }): ReactNode 
 
   return (
     <Section title="Notifications">
-      {visiblePrompts.map(({ callId, title, body, hasActions }) => (
+      {[...visiblePrompts].reverse().map(({ callId, title, body, hasActions }) => (
         <Card key={callId} className="py-0">
           <ListRow
             title={title}
