@@ -1,5 +1,6 @@
 import '@/global.css';
 import { registerRootComponent } from 'expo';
+import { NavigationBar } from 'expo-navigation-bar';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -27,6 +28,7 @@ function LazyAppRoot({ application }: { application: Application }): ReactNode {
 export function registerApp(application: Application): void {
   registerRootComponent(() => (
     <SafeAreaProvider>
+      <NavigationBar style="auto" />
       <LazyAppRoot application={application} />
     </SafeAreaProvider>
   ));
