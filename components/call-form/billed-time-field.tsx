@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { MinutesSheet } from '@/components/call-form/minutes-sheet';
-import { Icon } from '@/components/ui/icon';
+import { useFontScale } from '@/components/ui/font-scale';
 import { IconButton } from '@/components/ui/icon-button';
 import { Overlay } from '@/components/ui/overlay';
 import { PickerButton } from '@/components/ui/picker-button';
@@ -18,6 +18,9 @@ import {
 import { billedMinutesSchema, MAX_DURATION_SEC } from '@/lib/call-editing/call-schemas';
 import { formatIncrement } from '@/lib/format/billing';
 import { formatBilledTime } from '@/lib/format/duration';
+
+/** At the default font size. It is fixed, so that a longer caption cannot wrap the stepper. */
+const MIN_LABEL_WIDTH = 96;
 
 /** The reset replaces the caption: a row of its own would move a sheet's stepper between taps. */
 function BilledTimeLabel({ form }: { form: CallForm }): ReactNode {
@@ -43,12 +46,9 @@ function BilledTimeLabel({ form }: { form: CallForm }): ReactNode {
       className="min-h-12 justify-center active:opacity-60"
     >
       <Text variant="rowTitle">Billed time</Text>
-      <View className="flex-row items-center gap-1">
-        <Icon name="undo" size={14} color="primary-text" />
-        <Text variant="badge" color="primary-text" className="underline">
-          {resetLabel}
-        </Text>
-      </View>
+      <Text variant="badge" color="primary-text" className="underline">
+        {resetLabel}
+      </Text>
     </Pressable>
   );
 }
@@ -87,6 +87,7 @@ function BilledTimeStepper({ billing, onStep, onPressValue }: BilledTimeStepperP
 /** Steps or types the override of the billed duration, and resets it. */
 export function BilledTimeField({ form }: { form: CallForm }): ReactNode {
   const [isTyping, setIsTyping] = useState(false);
+  const fontScale = useFontScale();
   const { call, billing } = form;
 
   function setBilledSec(billedSec: number): void {
@@ -96,7 +97,9 @@ export function BilledTimeField({ form }: { form: CallForm }): ReactNode {
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
-      <BilledTimeLabel form={form} />
+      <View className="shrink grow" style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}>
+        <BilledTimeLabel form={form} />
+      </View>
       <BilledTimeStepper
         billing={billing}
         onStep={setBilledSec}
