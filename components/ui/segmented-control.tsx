@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { LayoutRectangle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { mergeClassNames } from '@/components/ui/class-names';
+import { useHasLargeText } from '@/components/ui/font-scale';
 import { Text } from '@/components/ui/text';
 import { MOTION_TIMING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -47,6 +48,7 @@ export function SegmentedControl<Value>({
   onChange,
   role = 'radio',
 }: SegmentedControlProps<Value>): ReactNode {
+  const hasLargeText = useHasLargeText();
   const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
   const selectedIndex = segments.findIndex((segment) => segment.value === value);
   const selectedLayout = layouts[selectedIndex];
@@ -75,7 +77,8 @@ export function SegmentedControl<Value>({
                 setLayouts((previous) => ({ ...previous, [index]: layout }))
               }
               className={mergeClassNames(
-                'min-h-10 grow items-center justify-center rounded-[10px] px-1 active:opacity-70',
+                'min-h-10 min-w-12 grow items-center justify-center rounded-[10px] active:opacity-70',
+                hasLargeText ? 'px-3' : 'px-px',
                 isSelected && !selectedLayout && 'bg-primary',
               )}
             >
