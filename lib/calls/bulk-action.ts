@@ -1,4 +1,4 @@
-import { BATCH_SIZE, processInBatches } from '@/lib/batches';
+import { BATCH_SIZE, processInBatches, scaleProgress } from '@/lib/batches';
 import type { ProgressListener } from '@/lib/batches';
 import type { RoundingMinutes } from '@/lib/billing/billing';
 import type { Call, Decision } from '@/lib/calls/call';
@@ -44,6 +44,9 @@ export interface BulkResult {
   skipCounts: Partial<Record<SkipReason, number>>;
 }
 
+/** The rest of the progress bar is for the transaction, which reports no progress. */
+const READ_PROGRESS = 0.5;
+
 function planStatus(call: Call, status: Decision | 'pending'): Call | SkipReason {
   if (call.status === status) return 'unchanged';
   if (call.completed) return 'completed';
@@ -86,10 +89,7 @@ function planChange(
   }
 }
 
-/**
- * Applies `action` in one transaction. `onProgress` receives the fraction of `callIds` that has
- * been read, and runs only for a request that takes several reads.
- */
+/** Applies `action` in one transaction. `onProgress` runs only for a request of several batches. */
 export function applyBulkAction(
   { repositories, writeQueue, clock }: Runtime,
   { callIds, action }: BulkRequest,
@@ -123,7 +123,7 @@ export function applyBulkAction(
     await processInBatches(
       callIds,
       planBatch,
-      callIds.length > BATCH_SIZE ? onProgress : undefined,
+      callIds.length > BATCH_SIZE ? scaleProgress(onProgress, 0, READ_PROGRESS) : undefined,
     );
 
     const changedCallIds = changedCalls.map((call) => call.id);

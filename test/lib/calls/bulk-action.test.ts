@@ -113,7 +113,7 @@ describe('with 1,250 calls', () => {
 
     await applyBulkAction(runtime, request, (fraction) => fractions.push(fraction));
 
-    expect(fractions).toEqual([0.8, 1]);
+    expect(fractions).toEqual([0.4, 0.5]);
   });
 
   test('changes no call when the write of the last one fails', async () => {
