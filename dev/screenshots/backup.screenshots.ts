@@ -106,7 +106,7 @@ defineBackupScreenshot('restore-merge', PARTIAL_DATA, openPreview);
 defineBackupScreenshot('restore-nothing-new', SAMPLE_DATA, openPreview);
 
 defineBackupScreenshot('restore-checking', {}, async (page) => {
-  await blockRepositoryMethod(page, 'backups', 'listTags');
+  await blockRepositoryMethod(page, 'tags', 'listTags');
   await chooseFile(page);
 });
 

@@ -75,7 +75,7 @@ export async function planRestore(
   onProgress: ProgressListener,
 ): Promise<RestorePlan> {
   const { repositories, createId } = runtime;
-  const storedTags = await repositories.backups.listTags();
+  const storedTags = await repositories.tags.listTags();
   const tagMerge = mergeTags(backup.tags.map(convertRecordToTag), storedTags, createId);
   const callMerge = await mergeCalls(repositories, backup, tagMerge.tagsByRecordId, onProgress);
   const clientNumbers = await listNewClientNumbers(runtime, backup, tagMerge.tagsByRecordId);

@@ -38,12 +38,12 @@ async function readTables(
   repositories: Repositories,
   onProgress: ProgressListener,
 ): Promise<Omit<Backup, 'createdAt'>> {
-  const { backups, settings } = repositories;
+  const { backups, settings, tags } = repositories;
   const { reminderEnabled, reminderTime, roundingMinutes } = await settings.getSettings();
   return {
     settings: { reminderEnabled, reminderTime, roundingMinutes },
     workHours: await settings.listWorkHours(),
-    tags: (await backups.listTags()).map(convertTagToRecord),
+    tags: (await tags.listTags()).map(convertTagToRecord),
     clientNumbers: await backups.listClientNumbers(),
     excludedContacts: await settings.listExcludedContacts(),
     calls: await readCalls(repositories, onProgress),

@@ -12,7 +12,7 @@ export async function addSearchTerms(
   searchText: string,
 ): Promise<CallFilter> {
   if (searchText === '') return filter;
-  const tags = (await repositories.tags.listTagUsages()).map(({ tag }) => tag);
+  const tags = await repositories.tags.listTags();
   return { ...filter, searchTerms: createSearchTerms(searchText, tags, locale.getPhoneRegion()) };
 }
 

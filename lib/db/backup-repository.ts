@@ -14,7 +14,7 @@ import type { Database } from '@/lib/db/database';
 import { callsTable } from '@/lib/db/schema/calls';
 import { excludedContactsTable, settingsTable, workHoursTable } from '@/lib/db/schema/settings';
 import { clientNumbersTable, tagsTable } from '@/lib/db/schema/tags';
-import { buildClientNumberUpserts, buildTagUpserts, selectTags } from '@/lib/db/tag-rows';
+import { buildClientNumberUpserts, buildTagUpserts } from '@/lib/db/tag-rows';
 import type { ExcludedContact } from '@/lib/settings/excluded-contact';
 import type { Settings } from '@/lib/settings/settings';
 import type { WorkHours } from '@/lib/settings/work-hours';
@@ -33,7 +33,6 @@ export interface RestoreChanges {
 }
 
 export interface BackupRepository {
-  listTags(): Promise<Tag[]>;
   listClientNumbers(): Promise<ClientNumber[]>;
   /** Returns one page, ordered by `sourceKey`. */
   listCallImports(afterSourceKey: string, limit: number): Promise<CallImport[]>;
@@ -46,8 +45,6 @@ export interface BackupRepository {
 
 export function createBackupRepository({ orm, executeBatch }: Database): BackupRepository {
   return {
-    listTags: () => selectTags(orm),
-
     listClientNumbers: async () =>
       orm
         .select(getTableColumns(clientNumbersTable))

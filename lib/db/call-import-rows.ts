@@ -1,7 +1,8 @@
 import { gt, sql } from 'drizzle-orm';
-import { buildInserts } from '@/lib/db/bulk-sql';
+import { buildInserts, buildInsertsIfAbsent } from '@/lib/db/bulk-sql';
 import type { Orm, Statement } from '@/lib/db/database';
 import { callImportsTable } from '@/lib/db/schema/tracking';
+import { createDeletionKey } from '@/lib/tracking/call-import';
 import type { CallImport } from '@/lib/tracking/call-import';
 
 /** Includes both ends. */
@@ -17,15 +18,26 @@ export type ImportInRange = Pick<CallImport, 'sourceKey' | 'callId'> &
   Pick<SourceKeyRange, 'recordId'>;
 
 const { sourceKey, callId } = callImportsTable;
-export const NO_ENTRY_WINDOW = { firstEventAt: null, earliestEntryAt: null, latestEntryAt: null };
+const NO_ENTRY_WINDOW = { firstEventAt: null, earliestEntryAt: null, latestEntryAt: null };
+
+function convertImportToRow({
+  entryWindow,
+  ...link
+}: CallImport): typeof callImportsTable.$inferSelect {
+  return { ...link, ...(entryWindow ?? NO_ENTRY_WINDOW) };
+}
 
 /** Fails if a source key is already stored. */
 export function buildCallImportInserts(orm: Orm, callImports: CallImport[]): Statement[] {
-  const rows = callImports.map(({ entryWindow, ...link }) => ({
-    ...link,
-    ...(entryWindow ?? NO_ENTRY_WINDOW),
-  }));
-  return buildInserts(orm, callImportsTable, rows);
+  return buildInserts(orm, callImportsTable, callImports.map(convertImportToRow));
+}
+
+/** Marks `callIds` as deleted, and skips those that are already marked. */
+export function buildDeletionInserts(orm: Orm, callIds: string[]): Statement[] {
+  const rows = callIds.map((id) =>
+    convertImportToRow({ sourceKey: createDeletionKey(id), callId: null, entryWindow: null }),
+  );
+  return buildInsertsIfAbsent(orm, callImportsTable, rows);
 }
 
 export async function selectImportPage(

@@ -1,8 +1,8 @@
 import { and, between, desc, eq, gt, inArray, lt } from 'drizzle-orm';
 import type { SQL } from 'drizzle-orm';
 import type { Call, CallTimes } from '@/lib/calls/call';
-import { buildInsertsIfAbsent, matchAnyValue } from '@/lib/db/bulk-sql';
-import { NO_ENTRY_WINDOW } from '@/lib/db/call-import-rows';
+import { matchAnyValue } from '@/lib/db/bulk-sql';
+import { buildDeletionInserts } from '@/lib/db/call-import-rows';
 import { attachTags, buildCallUpserts, CALL_COLUMNS } from '@/lib/db/call-rows';
 import type { Database } from '@/lib/db/database';
 import { callsTable } from '@/lib/db/schema/calls';
@@ -11,7 +11,6 @@ import { callImportsTable } from '@/lib/db/schema/tracking';
 import { buildClientNumberLinks } from '@/lib/db/tag-rows';
 import type { ClientNumber } from '@/lib/tags/tag';
 import { addLocalDays } from '@/lib/time/local-time';
-import { createDeletionKey } from '@/lib/tracking/call-import';
 
 /** Covers a 24-hour call plus the 26 hours by which two calls' UTC offsets can differ. */
 const OVERLAP_MARGIN_DAYS = 3;
@@ -104,16 +103,10 @@ export function createCallRepository({ orm, executeBatch }: Database): CallRepos
         .from(callImportsTable)
         .where(matchAnyValue(callImportsTable.callId, callIds));
       const trackedCallIds = new Set(importRows.map((row) => row.callId));
-      const deletionImports = callIds
-        .filter((callId) => !trackedCallIds.has(callId))
-        .map((callId) => ({
-          sourceKey: createDeletionKey(callId),
-          callId: null,
-          ...NO_ENTRY_WINDOW,
-        }));
+      const untrackedCallIds = callIds.filter((callId) => !trackedCallIds.has(callId));
       await executeBatch([
         orm.delete(callsTable).where(matchAnyValue(callsTable.id, callIds)),
-        ...buildInsertsIfAbsent(orm, callImportsTable, deletionImports),
+        ...buildDeletionInserts(orm, untrackedCallIds),
       ]);
     },
   };

@@ -19,7 +19,8 @@ import type { ClientNumber, Tag, TagUsage } from '@/lib/tags/tag';
 import { createNameKey } from '@/lib/text';
 
 export interface TagRepository {
-  /** Returns every tag, ordered by name. */
+  listTags(): Promise<Tag[]>;
+  /** Returns every tag with its counts, ordered by name. */
   listTagUsages(): Promise<TagUsage[]>;
   findTagUsage(tagId: string): Promise<TagUsage | null>;
   /** Omits ids that are not stored. */
@@ -85,6 +86,8 @@ export function createTagRepository({ orm, executeBatch }: Database): TagReposit
   }
 
   return {
+    listTags: () => selectTags(orm),
+
     listTagUsages: () => selectTagUsages(),
 
     async findTagUsage(tagId) {

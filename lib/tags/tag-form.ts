@@ -10,6 +10,7 @@ import { findTagWithName } from '@/lib/tags/tag-selection';
 import { NO_TERMS } from '@/lib/tags/update-tag';
 import type { TagFields } from '@/lib/tags/update-tag';
 import { findInputError, parseInput } from '@/lib/validation';
+import type { FieldErrors } from '@/lib/validation';
 
 /** The terms stay in the form while another kind is chosen, but only a client saves them. */
 export interface TagFormValues extends Pick<Tag, 'name' | 'kind' | 'colour' | 'roundingMinutes'> {
@@ -17,10 +18,7 @@ export interface TagFormValues extends Pick<Tag, 'name' | 'kind' | 'colour' | 'r
   currency: string;
 }
 
-export interface TagFormErrors {
-  name?: string;
-  typedRate?: string;
-}
+export type TagFormErrors = FieldErrors<Pick<TagFormValues, 'name' | 'typedRate'>>;
 
 export function createNewTagValues(
   kind: TagKind,

@@ -19,12 +19,12 @@ async function openVersion1Database() {
   return openRepositories(await createTestConnection(readFixture('v1.sqlite')));
 }
 
-async function readUserData({ backups, callLists, settings }: Repositories) {
+async function readUserData({ backups, callLists, settings, tags }: Repositories) {
   const { reminderEnabled, reminderTime, roundingMinutes } = await settings.getSettings();
   return {
     settings: { reminderEnabled, reminderTime, roundingMinutes },
     workHours: await settings.listWorkHours(),
-    tags: await backups.listTags(),
+    tags: await tags.listTags(),
     clientNumbers: await backups.listClientNumbers(),
     excludedContacts: await settings.listExcludedContacts(),
     calls: (await callLists.listCalls({}, { limit: 100 })).reverse(),
